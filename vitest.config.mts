@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+// Tests that need no React Native. Those that do are `*.native.test.*` and run under Jest.
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    include: ['**/__tests__/**/*.test.ts'],
+    exclude: ['**/node_modules/**', '**/*.native.test.*'],
+    setupFiles: ['dotenv/config'],
+    env: { DOTENV_CONFIG_QUIET: 'true' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
