@@ -31,6 +31,7 @@ export * from './schemas/trip';
 export * from './schemas/user';
 export * from './text/format-quantity';
 export * from './text/storable-text';
+export * from './theme/color-palettes';
 export * from './time/calendar';
 export * from './time/format-time';
 export * from './time/instant';
