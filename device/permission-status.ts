@@ -1,0 +1,7 @@
+/** Android can ask again after a first refusal; iOS cannot. */
+export function isPermanentlyDenied(permission: {
+  granted: boolean;
+  canAskAgain: boolean;
+}): boolean {
+  return !permission.granted && !permission.canAskAgain;
+}
