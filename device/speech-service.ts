@@ -37,18 +37,18 @@ export function createSpeechService(): SpeechService {
       (await SpeechRecognition.requestMicrophonePermissionsAsync()).granted,
 
     startRecognition(listener) {
-      let errorCode: string | null = null;
+      function endSession(errorCode: string | null): void {
+        subscriptions.forEach((subscription) => subscription.remove());
+        listener.onEnd(errorCode);
+      }
+
       const subscriptions = [
         SpeechRecognition.addListener('result', ({ results: [bestResult], isFinal }) => {
           if (bestResult) listener.onTranscript(bestResult.transcript, isFinal);
         }),
-        SpeechRecognition.addListener('error', ({ error }) => {
-          errorCode = error;
-        }),
-        SpeechRecognition.addListener('end', () => {
-          subscriptions.forEach((subscription) => subscription.remove());
-          listener.onEnd(errorCode);
-        }),
+        // iOS emits no `end` after a failure to start.
+        SpeechRecognition.addListener('error', ({ error }) => endSession(error)),
+        SpeechRecognition.addListener('end', () => endSession(null)),
       ];
       SpeechRecognition.start({
         lang: getDefaultLocale(),

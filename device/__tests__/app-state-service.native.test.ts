@@ -1,0 +1,26 @@
+import { expect, it, jest } from '@jest/globals';
+import { AppState } from 'react-native';
+
+import { createAppStateService } from '@/device/app-state-service';
+
+const appState = createAppStateService();
+
+it.each([
+  ['active', 'active'],
+  ['background', 'background'],
+  ['inactive', 'inactive'],
+  ['unknown', 'inactive'],
+] as const)('reports the native status %s as %s', (nativeStatus, expected) => {
+  const subscription = { remove: jest.fn() };
+  const addEventListener = jest.mocked(AppState.addEventListener).mockReturnValue(subscription);
+  const listener = jest.fn();
+  const unsubscribe = appState.subscribe(listener);
+
+  AppState.currentState = nativeStatus;
+  addEventListener.mock.lastCall?.[1](nativeStatus);
+  expect(appState.getStatus()).toBe(expected);
+  expect(listener.mock.calls).toEqual([[expected]]);
+
+  unsubscribe();
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
+});
