@@ -1,0 +1,11 @@
+import type { FastifyInstance } from 'fastify';
+
+import { registerAgencyRoutes } from './agency/routes';
+import { registerClientRoutes } from './clients/routes';
+import { registerUserRoutes } from './users/routes';
+
+export function registerAdministrationRoutes(app: FastifyInstance): void {
+  registerUserRoutes(app);
+  registerClientRoutes(app);
+  registerAgencyRoutes(app);
+}
