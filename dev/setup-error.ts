@@ -1,5 +1,7 @@
+import { StartupError } from '../server/src/setup/startup-errors';
+
 /** A fault in the developer's environment. The one-line message names the setting to change. */
-export class SetupError extends Error {
+export class SetupError extends StartupError {
   constructor(message: string) {
     super(message);
     this.name = 'SetupError';

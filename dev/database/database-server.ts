@@ -1,7 +1,6 @@
-import { userInfo } from 'node:os';
-
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
+import { createClientConfig } from '../../server/src/database/connection';
 import { SetupError } from '../setup-error';
 
 const DEFAULT_SERVER_URL = 'postgresql://localhost:5432';
@@ -10,7 +9,7 @@ const MAINTENANCE_DATABASE = 'postgres';
 const AUTHORIZATION_ERROR_CLASS = '28';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
-/** The URL of `databaseName` on the server that `DATABASE_URL` names. */
+/** The URL of `databaseName` on the server that `DATABASE_URL` names, with an explicit role. */
 export function getDatabaseUrl(databaseName: string): string {
   const serverUrl = process.env.DATABASE_URL || DEFAULT_SERVER_URL;
   if (!/^postgres(ql)?:\/\//.test(serverUrl) || !URL.canParse(serverUrl)) {
@@ -18,11 +17,7 @@ export function getDatabaseUrl(databaseName: string): string {
   }
   const url = new URL(serverUrl);
   url.pathname = `/${databaseName}`;
-  // pg takes the default role from USER, which containers and service managers leave unset.
-  if (!url.username && !url.searchParams.has('user')) {
-    url.searchParams.set('user', process.env.PGUSER || userInfo().username);
-  }
-  return url.href;
+  return createClientConfig(url.href).connectionString!;
 }
 
 function describeConnectionError(client: Client, error: unknown): string {
@@ -36,10 +31,7 @@ function describeConnectionError(client: Client, error: unknown): string {
 }
 
 async function runOnServer(runStatements: (client: Client) => Promise<unknown>): Promise<void> {
-  const client = new Client({
-    connectionString: getDatabaseUrl(MAINTENANCE_DATABASE),
-    connectionTimeoutMillis: 15_000,
-  });
+  const client = new Client(createClientConfig(getDatabaseUrl(MAINTENANCE_DATABASE)));
   await client.connect().catch(async (error: unknown) => {
     await client.end();
     throw new SetupError(describeConnectionError(client, error));

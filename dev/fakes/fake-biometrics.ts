@@ -12,8 +12,8 @@ export interface FakeBiometrics extends BiometricService {
   queueResults(...results: (BiometricResult | Promise<BiometricResult>)[]): void;
 }
 
-/** Starts with nothing enrolled. */
-export function createFakeBiometrics(appState: FakeAppState): FakeBiometrics {
+/** Starts with nothing enrolled. With a `promptDurationMs` of 0, a prompt uses no timer. */
+export function createFakeBiometrics(appState: FakeAppState, promptDurationMs = 0): FakeBiometrics {
   const queuedResults: (BiometricResult | Promise<BiometricResult>)[] = [];
   const biometrics: FakeBiometrics = {
     enrolledType: null,
@@ -24,7 +24,11 @@ export function createFakeBiometrics(appState: FakeAppState): FakeBiometrics {
     async authenticateUser(promptMessage) {
       if (biometrics.enrolledType === null) return { success: false, error: 'not_enrolled' };
       biometrics.promptMessages.push(promptMessage);
-      return appState.showSystemDialog(() => queuedResults.shift() ?? biometrics.defaultResult);
+      return appState.showSystemDialog(async () => {
+        if (promptDurationMs > 0)
+          await new Promise((resolve) => setTimeout(resolve, promptDurationMs));
+        return queuedResults.shift() ?? biometrics.defaultResult;
+      });
     },
   };
   return biometrics;

@@ -1,7 +1,6 @@
 import type { LocalNotification, LocalNotificationService } from '@/lib/services';
 import type { PushMessage } from '@home-care-clock/domain';
 
-
 import { createListenerSet } from './listener-set';
 
 export interface FakeLocalNotifications extends LocalNotificationService {

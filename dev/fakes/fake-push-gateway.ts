@@ -1,7 +1,6 @@
 import type { PushConnectionOptions, PushGateway } from '@/lib/services';
 import type { NotificationKind, PushMessage } from '@home-care-clock/domain';
 
-
 import { createListenerSet } from './listener-set';
 
 export interface FakePushGateway extends PushGateway {

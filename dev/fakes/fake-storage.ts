@@ -1,5 +1,7 @@
 import type { FileStorage, KeyValueStorage } from '@/lib/services';
 
+import { type ItemStorage, toFileStorage } from './item-storage';
+
 export interface StorageControls<Value> {
   /** The stored data. Direct access bypasses injected failures. */
   entries: Map<string, Value>;
@@ -9,18 +11,11 @@ export interface StorageControls<Value> {
   failWrites(failureCount?: number): void;
 }
 
-interface FakeStorage<Value> extends StorageControls<Value> {
-  getItem(key: string): Promise<Value | null>;
-  setItem(key: string, value: Value): Promise<void>;
-  removeItem(key: string): Promise<void>;
-  getAllKeys(): Promise<string[]>;
-}
-
 /** Also serves as `SecureStorage`, whose methods are a subset. */
 export type FakeKeyValueStorage = KeyValueStorage & StorageControls<string>;
 export type FakeFileStorage = FileStorage & StorageControls<Uint8Array>;
 
-function createFakeStorage<Value>(): FakeStorage<Value> {
+function createFakeStorage<Value>(): ItemStorage<Value> & StorageControls<Value> {
   const entries = new Map<string, Value>();
   const failureCounts = { read: 0, write: 0 };
 
@@ -53,12 +48,6 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
 }
 
 export function createFakeFileStorage(): FakeFileStorage {
-  const { getItem, setItem, removeItem, getAllKeys, ...controls } = createFakeStorage<Uint8Array>();
-  return {
-    ...controls,
-    readFile: getItem,
-    writeFile: setItem,
-    deleteFile: removeItem,
-    listFiles: getAllKeys,
-  };
+  const storage = createFakeStorage<Uint8Array>();
+  return { ...storage, ...toFileStorage(storage) };
 }
