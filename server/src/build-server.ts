@@ -4,7 +4,10 @@ import { ApiError, SECOND_MS, SERVER_TIME_HEADER } from '@home-care-clock/domain
 import Fastify, { type FastifyInstance, type FastifyReply, LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 
+import { registerAdministrationRoutes } from './administration-routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerClockEventRoutes } from './clock-events/routes';
+import { registerCorrectionRoutes } from './corrections/routes';
 import { connectDatabase } from './database/connection';
 import { registerConsoleFiles } from './http/console-files';
 import { sendErrorResponse } from './http/error-handler';
@@ -12,6 +15,13 @@ import { registerHealthRoute } from './http/health-route';
 import { buildLoggerOptions, type LoggerOption, registerRequestLog } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { compileValidator } from './http/route-schema';
+import { scheduleMaintenanceJobs } from './jobs/maintenance-jobs';
+import { registerNotificationRoutes } from './notifications/routes';
+import { registerPushSocket } from './push/push-socket';
+import { registerPushTokenRoutes } from './push/routes';
+import { registerShiftRoutes } from './shifts/routes';
+import { registerTimeEntryRoutes } from './time-entries/routes';
+import { registerVisitRecordRoutes } from './visit-record-routes';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -22,6 +32,14 @@ const REQUEST_TIMEOUT_MS = 600 * SECOND_MS;
 const ROUTE_REGISTRARS: ((app: FastifyInstance) => void | Promise<void>)[] = [
   registerHealthRoute,
   registerAuthRoutes,
+  registerShiftRoutes,
+  registerClockEventRoutes,
+  registerTimeEntryRoutes,
+  registerCorrectionRoutes,
+  registerNotificationRoutes,
+  registerPushTokenRoutes,
+  registerVisitRecordRoutes,
+  registerAdministrationRoutes,
 ];
 
 export interface ServerOptions {
@@ -69,7 +87,7 @@ export async function buildServer({
     // Releases a caregiver's lock when the instance that holds it loses its network.
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
   });
-  app.decorate('services', { ...connection, tokenSecret, getCurrentTime });
+  app.decorate('services', { ...connection, databaseUrl, tokenSecret, getCurrentTime });
   app.decorateRequest('caller', null);
   app.addHook('onClose', () => connection.pool.end());
 
@@ -97,10 +115,12 @@ export async function buildServer({
       maxAge: PREFLIGHT_CACHE_SECONDS,
     });
   }
+  await registerPushSocket(app);
   await registerOpenApi(app);
   for (const registerRoutes of ROUTE_REGISTRARS) {
     await app.register(async (scope) => registerRoutes(scope));
   }
   if (consoleDirectory) await registerConsoleFiles(app, consoleDirectory);
+  scheduleMaintenanceJobs(app);
   return app;
 }

@@ -26,7 +26,7 @@ export interface SortOrder {
   direction: 'asc' | 'desc';
 }
 
-export function encodeCursor(sortValues: unknown[]): string {
+function encodeCursor(sortValues: unknown[]): string {
   return Buffer.from(JSON.stringify(sortValues)).toString('base64url');
 }
 
@@ -37,6 +37,19 @@ export function decodeCursor(cursor: string, types: readonly SortKeyType[]): (st
   } catch {
     throw new ApiError('validation_failed', 'cursor is not a nextCursor value of this list');
   }
+}
+
+/** `rows` is the result of a query limited to `limit + 1`. The extra row signals a next page. */
+export function splitPage<Row>(
+  rows: Row[],
+  limit: number,
+  getSortValues: (row: Row) => unknown[],
+): Page<Row> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastRow ? encodeCursor(getSortValues(lastRow)) : null,
+  };
 }
 
 /** Runs one page of `query`, which must have no `orderBy` or `limit`, with a keyset cursor. */
@@ -60,9 +73,6 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
     .limit(limit + 1)
     .execute()) as (Row & { sortValues: unknown[] })[];
 
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map(({ sortValues, ...item }) => item as Row),
-    nextCursor: lastRow ? encodeCursor(lastRow.sortValues) : null,
-  };
+  const { items, nextCursor } = splitPage(rows, limit, ({ sortValues }) => sortValues);
+  return { items: items.map(({ sortValues, ...item }) => item as Row), nextCursor };
 }

@@ -18,6 +18,8 @@ export function buildLoggerOptions(logger: LoggerOption): FastifyServerOptions['
   return (
     logger && {
       ...(logger !== true && logger),
+      // @fastify/websocket logs the URL of a misdirected upgrade request under this key.
+      redact: ['path'],
       serializers: { err: serializeError, req: ({ method }) => ({ method }) },
     }
   );

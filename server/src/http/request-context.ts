@@ -3,6 +3,7 @@ import type { DatabaseConnection } from '../database/connection';
 
 /** What `buildServer` shares with every feature, as `app.services`. */
 export interface ServerServices extends DatabaseConnection {
+  databaseUrl: string;
   tokenSecret: string;
   getCurrentTime: () => number;
 }
@@ -30,4 +31,12 @@ declare module 'fastify' {
 export function createPublicContext(services: ServerServices): PublicContext {
   const { database, pool, tokenSecret } = services;
   return { database, pool, tokenSecret, now: services.getCurrentTime() };
+}
+
+/** Runs `operation` with a copy of `context` whose `database` is a transaction. */
+export function runInTransaction<Result>(
+  context: RequestContext,
+  operation: (transactionContext: RequestContext) => Promise<Result>,
+): Promise<Result> {
+  return context.database.transaction().execute((database) => operation({ ...context, database }));
 }

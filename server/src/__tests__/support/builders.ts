@@ -147,3 +147,12 @@ export async function createStaffedAgency(server: TestServer, overrides: Partial
   ]);
   return { agency, admin, coordinator, caregiver, client };
 }
+
+/** Starts a real sign-in session, whose tokens expire with the clock. */
+export function signIn(
+  server: TestServer,
+  { email }: Pick<User, 'email'>,
+  password = TEST_PASSWORD,
+) {
+  return server.callRoute(null, 'login', { body: { email, password } });
+}
