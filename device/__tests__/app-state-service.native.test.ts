@@ -1,16 +1,16 @@
 import { expect, it, jest } from '@jest/globals';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createAppStateService } from '@/device/app-state-service';
 
 const appState = createAppStateService();
 
-it.each([
+it.each<[AppStateStatus, string]>([
   ['active', 'active'],
   ['background', 'background'],
   ['inactive', 'inactive'],
   ['unknown', 'inactive'],
-] as const)('reports the native status %s as %s', (nativeStatus, expected) => {
+])('reports the native status %s as %s', (nativeStatus, expected) => {
   const subscription = { remove: jest.fn() };
   const addEventListener = jest.mocked(AppState.addEventListener).mockReturnValue(subscription);
   const listener = jest.fn();
