@@ -13,6 +13,7 @@ import {
 } from './setup/startup-errors';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 await runCommand(async () => {
   const environment = readEnvironment(serverEnvironmentSchema);
@@ -28,6 +29,8 @@ await runCommand(async () => {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ signal, err }) => {
     if (err) app.log.fatal({ err }, 'Shutting down after an uncaught error');
     else app.log.info(`Shutting down on ${signal}`);
+    // `close` would wait for the keep-alive timeout of each connection that is busy at this moment.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
     await app.close();
   });
   await app
