@@ -28,7 +28,7 @@ export function registerReportRoutes(app: FastifyInstance): void {
   for (const { routeName, streamReport } of REPORTS) {
     registerRoute(app, routeName, async ({ database, caller }, { query: range }, reply) => {
       const agency = await getAgency(database, caller.agencyId);
-      reply.raw.setTimeout(STALLED_DOWNLOAD_TIMEOUT_MS);
+      reply.raw.setTimeout(STALLED_DOWNLOAD_TIMEOUT_MS, () => reply.raw.destroy());
       return streamReport(exportConnection.database, agency, range);
     });
   }
