@@ -19,7 +19,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, buildNumber: '1' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    infoPlist: {
+      // A development build reaches the bundler over the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
