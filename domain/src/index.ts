@@ -30,6 +30,8 @@ export * from './schemas/time-entry';
 export * from './schemas/trip';
 export * from './schemas/user';
 export * from './text/format-quantity';
+export * from './text/normalize-note-text';
+export * from './text/parse-miles';
 export * from './text/storable-text';
 export * from './theme/color-palettes';
 export * from './time/calendar';

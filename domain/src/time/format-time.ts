@@ -1,4 +1,4 @@
-import { type DateRange, toZonedDateTime } from './calendar';
+import { type DateRange, getLocalDate, toZonedDateTime } from './calendar';
 import type { Instant } from './instant';
 
 // Names come from these tables, because Hermes's Intl has returned wrong parts on iOS.
@@ -64,6 +64,12 @@ export function formatShortDate(instant: Instant, timezone: string): string {
 /** `Thu, Mar 4, 10:56 AM` */
 export function formatDateTime(instant: Instant, timezone: string): string {
   return `${formatShortDate(instant, timezone)}, ${formatTime(instant, timezone)}`;
+}
+
+/** The time alone on the local date of `reference`, otherwise the date and the time. */
+export function formatNearbyTime(instant: Instant, reference: Instant, timezone: string): string {
+  const isSameDate = getLocalDate(instant, timezone) === getLocalDate(reference, timezone);
+  return isSameDate ? formatTime(instant, timezone) : formatDateTime(instant, timezone);
 }
 
 /** `Thu, Mar 4 · 11:00 AM – 1:00 PM`, or both dates when `end` is on another day. */
