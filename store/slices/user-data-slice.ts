@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/preferences/preferences';
+import type { UserData } from '@/lib/sync/user-storage';
+
+/** Mirrors what the phone stores for the signed-in user. */
+interface UserDataState extends UserData {
+  preferences: Preferences;
+}
+
+const initialState: UserDataState = {
+  cache: {
+    visits: {},
+    corrections: {},
+    notes: {},
+    incidents: {},
+    trips: {},
+    notifications: {},
+    metadata: {},
+  },
+  outbox: { records: [], unreadableCount: 0 },
+  drafts: { forms: {} },
+  preferences: DEFAULT_PREFERENCES,
+};
+
+export const userDataSlice = createSlice({
+  name: 'userData',
+  initialState,
+  reducers: {
+    updateUserData(state, action: PayloadAction<Partial<UserDataState>>) {
+      Object.assign(state, action.payload);
+    },
+    clearUserData: () => initialState,
+  },
+});
+
+export const { updateUserData, clearUserData } = userDataSlice.actions;
