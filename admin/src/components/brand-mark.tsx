@@ -1,21 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { BRAND_MARK } from '../theme/brand-mark-paths';
+import brandMarkSvg from '../../../assets/brand/brand-mark.svg?raw';
 
+/** Inlined, so that the stylesheet can color it for light and dark. */
 export function BrandMark({ size }: { size: number }): ReactNode {
   return (
-    <svg
+    <span
       aria-hidden
-      width={size}
-      height={size}
-      viewBox={BRAND_MARK.viewBox}
-      fill="none"
-      strokeWidth={BRAND_MARK.strokeWidth}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <path d={BRAND_MARK.housePath} stroke="var(--color-text)" />
-      <path d={BRAND_MARK.clockHandsPath} stroke="var(--color-info)" />
-    </svg>
+      className="brand-mark"
+      style={{ width: size }}
+      dangerouslySetInnerHTML={{ __html: brandMarkSvg }}
+    />
   );
 }

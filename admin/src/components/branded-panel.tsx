@@ -13,7 +13,7 @@ export function BrandedPanel({ title, description, children }: BrandedPanelProps
   return (
     <div className="branded-panel stack">
       <div className="branded-panel-heading">
-        <BrandMark size={64} />
+        <BrandMark size={56} />
         <h1>{title}</h1>
         {description && <p className="muted">{description}</p>}
       </div>

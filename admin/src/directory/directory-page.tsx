@@ -1,4 +1,4 @@
-import { formatCount } from '@home-care-clock/domain';
+import { describeError, formatCount } from '@home-care-clock/domain';
 import type { FormikValues } from 'formik';
 import { Plus, Search } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -13,6 +13,7 @@ import { RecordEditor } from './record-editor';
 import { type DirectoryFilters, type StatusFilter, useDirectoryQuery } from './use-directory-query';
 import { Button } from '../components/button';
 import { EmptyState } from '../components/empty-state';
+import { Notice } from '../components/notice';
 import { QueryStatus } from '../components/query-status';
 import { SegmentedControl } from '../components/segmented-control';
 import { Page } from '../shell/page';
@@ -88,6 +89,7 @@ export function DirectoryPage<Item extends DirectoryRecord, Values extends Formi
           onChange={(status) => setFilters({ ...filters, status })}
         />
       </div>
+      {!query.isFetchNextPageError && <QueryStatus query={query} />}
       {query.data && records.length === 0 && (
         <EmptyState icon={directory.icon} {...describeEmptyResult(directory, query.data.filters)} />
       )}
@@ -98,8 +100,8 @@ export function DirectoryPage<Item extends DirectoryRecord, Values extends Formi
           onSelect={(record) => setEditor({ record })}
         />
       )}
-      <QueryStatus query={query} />
-      {query.isSuccess && (
+      {query.isFetchNextPageError && <Notice tone="danger">{describeError(query.error)}</Notice>}
+      {query.data && (
         <div className="directory-footer">
           <p className="overline" aria-live="polite">
             {query.hasNextPage && 'First '}

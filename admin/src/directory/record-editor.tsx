@@ -39,10 +39,16 @@ export function RecordEditor<Item extends DirectoryRecord, Values extends Formik
     onClose();
   });
   const title = `${record ? 'Edit' : 'New'} ${directory.noun}`;
-  const requestClose = form.dirty ? () => setIsConfirmingDiscard(true) : onClose;
+
+  function requestClose(): void {
+    // A save in progress cannot be discarded, and its failure needs the form to show it.
+    if (form.isSubmitting) return;
+    if (form.dirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   return (
-    <Modal variant="drawer" label={title} onDismiss={requestClose}>
+    <Modal variant="drawer" label={title} onDismiss={requestClose} focusesEmptyInput={!record}>
       <ApiForm form={form} className="drawer">
         <div className="drawer-heading">
           <h2>{title}</h2>

@@ -40,7 +40,7 @@ function SignedInConsole({ isExpired }: { isExpired: boolean }): ReactNode {
     <>
       <Outlet />
       {isExpired && (
-        <Modal variant="fullscreen" label="Sign in again">
+        <Modal variant="fullscreen" label="Sign in again" focusesEmptyInput>
           <BrandedPanel
             title="Sign in again"
             description="Your sign-in has ended. Anything you were typing is still here."

@@ -1,7 +1,7 @@
 import { agencySettingsSchema, formatFeet, validateFields } from '@home-care-clock/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import type { FormikContextType } from 'formik';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { PayPeriodSection } from './pay-period-section';
 import { ServiceTypesSection } from './service-types-section';
@@ -41,10 +41,10 @@ function useSettingsForm(): FormikContextType<SettingsValues> {
   });
 
   // Shows what another admin has saved, unless that would replace unsaved changes.
-  const showStoredSettings = useEffectEvent((values: SettingsValues) => {
-    if (!form.dirty) form.resetForm({ values });
-  });
-  useEffect(() => showStoredSettings(getSettingsValues(agency)), [agency]);
+  const { dirty, resetForm } = form;
+  useEffect(() => {
+    if (!dirty) resetForm({ values: getSettingsValues(agency) });
+  }, [agency, dirty, resetForm]);
 
   return form;
 }

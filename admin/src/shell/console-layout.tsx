@@ -20,7 +20,7 @@ export function ConsoleLayout(): ReactNode {
     <div className="console">
       <header className="sidebar">
         <div className="sidebar-brand">
-          <BrandMark size={32} />
+          <BrandMark size={28} />
           <div>
             <strong>Home Care Clock</strong>
             <p className="overline">Office console</p>

@@ -1,3 +1,15 @@
+.brand-mark {
+  display: grid;
+  flex: none;
+
+  #house {
+    stroke: var(--color-text);
+  }
+  #hands {
+    stroke: var(--color-info);
+  }
+}
+
 .sidebar {
   display: flex;
 }
@@ -65,6 +77,7 @@
   gap: 8px;
   padding-bottom: 8px;
   text-align: center;
+  text-wrap: balance;
 }
 
 @media (width >= 48rem) {

@@ -26,7 +26,12 @@
   &[data-docked='true'] {
     position: sticky;
     bottom: calc(var(--navigation-height) + 12px);
+    background: var(--color-warning-container);
     box-shadow: var(--shadow-raised);
+
+    .overline {
+      color: var(--color-warning);
+    }
   }
 }
 
