@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { MAX_CONCURRENT_EXPORTS } from '../../reports/routes';
 import { startDatabaseProxy } from '../support/tcp-proxy';
 import { startTestServer } from '../support/test-server';
 import { createTimeclockScenario, getInstant } from '../support/timeclock-scenario';
@@ -59,6 +60,17 @@ it('answers 503, never 401, while the database is unreachable, and then recovers
   expect(await getStatuses()).toEqual([503, 503]);
   proxy.setAccepting(true);
   expect(await getStatuses()).toEqual([204, 200]);
+});
+
+it('frees the connection of an export that is cut', async () => {
+  const { admin } = await createTimeclockScenario(directServer);
+  const query = { from: getInstant(0), to: getInstant(1440) };
+  const exportVisits = () => server.callRoute(admin, 'exportVisits', { query });
+  for (let cutCount = 0; cutCount < MAX_CONCURRENT_EXPORTS; cutCount++) {
+    proxy.cutAtStatement('fetch', 'before');
+    await expect(exportVisits()).rejects.toHaveProperty('code', 'service_unavailable');
+  }
+  expect(String(await exportVisits())).toContain('Service code');
 });
 
 it('stores every event once while connections are cut under load', async () => {
