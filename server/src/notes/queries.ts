@@ -19,7 +19,7 @@ function selectNotes(database: Database): SelectQueryBuilder<Tables, 'notes', No
     ]);
 }
 
-/** The notes of the shifts that the caller may see, oldest first. */
+/** The notes of the shifts that the caller may see, by shift start and then oldest first. */
 export function listNotes(
   { database, caller }: RequestContext,
   { query }: RouteRequest<'listNotes'>,
@@ -37,6 +37,7 @@ export function listNotes(
     );
   return fetchPage(notes, query, {
     keys: [
+      ['shifts.startAt', 'instant'],
       ['notes.createdAt', 'instant'],
       ['notes.id', 'id'],
     ],
