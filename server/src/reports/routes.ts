@@ -19,7 +19,7 @@ const REPORTS = [
 
 export function registerReportRoutes(app: FastifyInstance): void {
   // An export holds a connection until its download ends, so it must not share the main pool.
-  const exportConnection = connectDatabase(app.services.pool.options.connectionString!, {
+  const exportConnection = connectDatabase(app.services.databaseUrl, {
     max: MAX_CONCURRENT_EXPORTS,
     query_timeout: STALLED_DOWNLOAD_TIMEOUT_MS,
   });

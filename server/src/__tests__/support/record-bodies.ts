@@ -100,6 +100,6 @@ export function createImage(width = 64, height = 48) {
 export function buildPhotoForm(id: string, content: Uint8Array) {
   const form = new FormData();
   form.append('id', id);
-  form.append('file', new Blob([content], { type: 'image/jpeg' }), 'photo.jpg');
+  form.append('file', new Blob([new Uint8Array(content)], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
