@@ -38,6 +38,7 @@ async function printAddressesWhenReady(settings: DevelopmentSettings): Promise<v
   const lines = [
     '\nHome Care Clock is running. Press Ctrl-C to stop it.\n',
     ...Object.entries(urls).map(([name, url]) => `  ${name.padEnd(9)}${url}`),
+    '\nThe app is compiled when it is first opened, which can take a minute or two.',
     `\nTest logins, all with the password ${TEST_PASSWORD}\n`,
     ...Object.values(TEST_LOGINS).map((login) => `  ${login.email.padEnd(26)}${login.description}`),
   ];
