@@ -1,8 +1,7 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-
 import { registerApp } from '@/register-app';
+import { registerRootComponent } from 'expo';
 
 import { createBrowserPhone } from './browser/browser-phone';
 import { updatePhoneSettings } from './browser/phone-settings-store';
