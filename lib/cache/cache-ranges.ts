@@ -25,6 +25,20 @@ export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
   return mergedRanges;
 }
 
+/** The instants that are in both `firstRanges` and `secondRanges`. */
+export function intersectRanges(
+  firstRanges: readonly TimeRange[],
+  secondRanges: readonly TimeRange[],
+): TimeRange[] {
+  const ranges = firstRanges.flatMap((first) =>
+    secondRanges.map((second) => ({
+      from: first.from > second.from ? first.from : second.from,
+      to: first.to < second.to ? first.to : second.to,
+    })),
+  );
+  return mergeRanges(ranges.filter(({ from, to }) => from < to));
+}
+
 export function coversRange(mergedRanges: readonly TimeRange[], { from, to }: TimeRange): boolean {
   return mergedRanges.some((range) => range.from <= from && to <= range.to);
 }

@@ -13,6 +13,16 @@ export function getMetadata(data: CacheData): CacheMetadata {
   return data.metadata.current ?? EMPTY_METADATA;
 }
 
+/** Whether the server is known to have the record with `id`. */
+export function hasCachedRecord(data: CacheData, id: string): boolean {
+  return (
+    [data.corrections, data.notes, data.incidents, data.trips].some((records) => id in records) ||
+    Object.values(data.visits).some(({ clockEvents }) =>
+      clockEvents.some((event) => event.id === id),
+    )
+  );
+}
+
 export function updateMetadata(cache: Cache, fields: Partial<CacheMetadata>): Promise<void> {
   return cache.applyChanges({
     metadata: { current: { ...getMetadata(cache.getData()), ...fields } },
@@ -32,13 +42,18 @@ export async function openCache(
   );
   const cache = await openEntityStore(storage, CACHE_SCHEMAS, onChange);
   // With an entity missing, no day is known to be complete until it is downloaded again.
-  if (cache.unreadableCount > 0) updateMetadata(cache, { downloadedRanges: [] }).catch(logError);
+  // Metadata that was not read is not overwritten, because the next launch may read its profile.
+  if (cache.hasUnreadableEntities() && cache.getData().metadata.current)
+    updateMetadata(cache, { downloadedRanges: [] }).catch(logError);
   return cache;
 }
 
 /** Deletes every user's cache and the cache key. The outbox and drafts are not cache. */
 export async function wipeCache({ secureStorage, keyValueStorage }: Services): Promise<void> {
-  await secureStorage.removeItem(SECURE_KEYS.cacheKey);
-  const keys = await listKeysWithPrefix(keyValueStorage, `${KEY_PREFIXES.cache}/`);
-  await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
+  try {
+    await secureStorage.removeItem(SECURE_KEYS.cacheKey);
+  } finally {
+    const keys = await listKeysWithPrefix(keyValueStorage, `${KEY_PREFIXES.cache}/`);
+    await Promise.all(keys.map((key) => keyValueStorage.removeItem(key)));
+  }
 }

@@ -29,14 +29,17 @@ export interface OutboxSnapshot {
 
 export interface Outbox {
   getSnapshot(): OutboxSnapshot;
+  /** Whether a record with `id` is stored, be it pending, rejected or unreadable. */
+  hasRecord(id: string): boolean;
   /** Persists `batch` without sending it, replacing an earlier version of it. */
   stageRecords(batch: RecordBatch): Promise<void>;
+  /** A removal that fails is retried at each sync. */
   discardStagedRecords(batchId: string): Promise<void>;
-  /** Resolves once every record is persisted. An id that is already queued is skipped. */
+  /** Persists all of `batch`, or rejects and enqueues none. A queued batch is not enqueued again. */
   enqueueRecords(batch: RecordBatch): Promise<void>;
   rejectRecord(record: OutboxRecord, rejection: Rejection): Promise<void>;
   removeRecord(record: OutboxRecord): Promise<void>;
-  /** Retries what `openOutbox` could not read or enqueue. */
+  /** Retries the reads and the removals of staged batches that have failed. */
   recoverRecords(): Promise<void>;
 }
 
@@ -47,10 +50,19 @@ export async function openOutbox(
   const mutex = new Mutex();
   const storedKeys = await storage.records.listKeys();
   const rejectedKeys = new Set(await storage.rejections.listKeys());
-  const interruptedBatchIds = new Set(await storage.stagedBatches.listKeys());
   const unreadKeys = new Set(storedKeys);
+  /** Staged by an earlier process and not yet enqueued. */
+  const interruptedBatchIds = new Set(await storage.stagedBatches.listKeys());
+  /** Passed to `stageRecords` by this process. */
+  const stagedBatchIds = new Set<string>();
+  /** Enqueued or discarded batches, with the ids of the records that exist only in the staged copy. */
+  const finishedBatches = new Map<string, string[]>();
   let lastSequence = Number.parseInt(storedKeys.at(-1) ?? '0', 10);
   let snapshot: OutboxSnapshot = { records: [], unreadableCount: 0 };
+
+  const isQueued = (id: string): boolean =>
+    snapshot.records.some(({ payload }) => payload.id === id);
+  const isUnread = (id: string): boolean => [...unreadKeys].some((key) => key.endsWith(`/${id}`));
 
   function publishRecords(records: OutboxRecord[]): void {
     snapshot = { records, unreadableCount: unreadKeys.size + interruptedBatchIds.size };
@@ -64,62 +76,95 @@ export async function openOutbox(
     const rejection = rejectedKeys.has(key)
       ? await storage.rejections.readValue(key, rejectionSchema)
       : null;
-    unreadKeys.delete(key);
     return [{ ...content, key, rejection }];
   }
 
-  async function appendRecords(batch: RecordBatch): Promise<void> {
-    for (const content of batch) {
-      const { id } = content.payload;
-      if (snapshot.records.some((record) => record.payload.id === id)) continue;
-      const key = `${String(++lastSequence).padStart(SEQUENCE_DIGITS, '0')}/${id}`;
-      await storage.records.writeValue(key, content);
-      publishRecords([...snapshot.records, { ...content, key, rejection: null }]);
+  /** With `isStaged`, the staged copy persists any record whose own write fails. */
+  async function appendRecords(batch: RecordBatch, isStaged: boolean): Promise<void> {
+    const batchId = batch[0].payload.id;
+    const records: OutboxRecord[] = [];
+    const unwrittenIds: string[] = [];
+    for (const content of batch.filter(({ payload }) => !isQueued(payload.id))) {
+      const key = `${String(++lastSequence).padStart(SEQUENCE_DIGITS, '0')}/${content.payload.id}`;
+      try {
+        await storage.records.writeValue(key, content);
+      } catch (error) {
+        // iOS keeps the value of a failed write in memory and persists it with a later write.
+        await storage.records.removeValue(key).catch(logError);
+        if (!isStaged) throw error;
+        unwrittenIds.push(content.payload.id);
+      }
+      records.push({ ...content, key, rejection: null });
+    }
+    if (stagedBatchIds.delete(batchId) || isStaged) finishedBatches.set(batchId, unwrittenIds);
+    interruptedBatchIds.delete(batchId);
+    publishRecords([...snapshot.records, ...records]);
+  }
+
+  async function enqueueRecords(batch: RecordBatch): Promise<void> {
+    const batchId = batch[0].payload.id;
+    if (isQueued(batchId)) return;
+    // Storage has no transaction, so one staged value makes several records all-or-nothing.
+    const isStaged = batch.length > 1;
+    try {
+      if (isStaged) await storage.stagedBatches.writeValue(batchId, batch);
+    } catch (error) {
+      if (!stagedBatchIds.has(batchId)) await discardBatch(batchId);
+      throw error;
+    }
+    await appendRecords(batch, isStaged);
+  }
+
+  /** A copy that is left behind is enqueued again at the next launch; the server ignores duplicates. */
+  async function removeFinishedBatches(): Promise<void> {
+    for (const [batchId, unwrittenIds] of finishedBatches) {
+      if (unwrittenIds.some(isQueued)) continue;
+      await storage.stagedBatches
+        .removeValue(batchId)
+        .then(() => finishedBatches.delete(batchId), logError);
     }
   }
 
-  async function enqueueInterruptedBatch(batchId: string): Promise<void> {
-    const batch = await storage.stagedBatches.readValue(batchId, recordBatchSchema);
-    if (!batch) return;
-    await appendRecords(batch);
-    interruptedBatchIds.delete(batchId);
-    await storage.stagedBatches.removeValue(batchId);
+  function discardBatch(batchId: string): Promise<void> {
+    stagedBatchIds.delete(batchId);
+    finishedBatches.set(batchId, []);
+    return removeFinishedBatches();
   }
 
   async function recoverRecords(): Promise<void> {
-    if (unreadKeys.size + interruptedBatchIds.size === 0) return;
-    const records = (await Promise.all([...unreadKeys].map(readRecord))).flat();
-    publishRecords(
-      [...snapshot.records, ...records].sort((first, second) =>
-        compareStrings(first.key, second.key),
-      ),
-    );
-    for (const batchId of interruptedBatchIds)
-      await enqueueInterruptedBatch(batchId).catch(logError);
-    publishRecords(snapshot.records);
-  }
-
-  function stageRecords(batch: RecordBatch): Promise<void> {
-    return mutex.runExclusive(() => storage.stagedBatches.writeValue(batch[0].payload.id, batch));
-  }
-
-  function discardStagedRecords(batchId: string): Promise<void> {
-    return mutex.runExclusive(() => storage.stagedBatches.removeValue(batchId));
+    if (unreadKeys.size + interruptedBatchIds.size > 0) {
+      const records = (await Promise.all([...unreadKeys].map(readRecord))).flat();
+      for (const { key } of records) unreadKeys.delete(key);
+      publishRecords(
+        [...snapshot.records, ...records].sort((first, second) =>
+          compareStrings(first.key, second.key),
+        ),
+      );
+    }
+    for (const batchId of interruptedBatchIds) {
+      const batch = await storage.stagedBatches.readValue(batchId, recordBatchSchema);
+      // A staged clock event can predate its location fix, so it never replaces an unread record.
+      if (batch && !batch.some(({ payload }) => isUnread(payload.id)))
+        await appendRecords(batch, true);
+    }
+    await removeFinishedBatches();
   }
 
   await recoverRecords();
 
   return {
     getSnapshot: () => snapshot,
-    stageRecords,
-    discardStagedRecords,
+    hasRecord: (id) => isQueued(id) || isUnread(id),
+    stageRecords: (batch) =>
+      mutex.runExclusive(() => {
+        stagedBatchIds.add(batch[0].payload.id);
+        return storage.stagedBatches.writeValue(batch[0].payload.id, batch);
+      }),
+    discardStagedRecords: (batchId) => mutex.runExclusive(() => discardBatch(batchId)),
     recoverRecords: () => mutex.runExclusive(recoverRecords),
     async enqueueRecords(batch) {
-      // Storage has no transaction, so staging makes several records all-or-nothing.
-      if (batch.length > 1) await stageRecords(batch);
-      await mutex.runExclusive(() => appendRecords(batch));
-      // A staged copy that is left behind only causes a duplicate that the server ignores.
-      discardStagedRecords(batch[0].payload.id).catch(logError);
+      await mutex.runExclusive(() => enqueueRecords(batch));
+      void mutex.runExclusive(removeFinishedBatches);
     },
     rejectRecord: ({ key }, rejection) =>
       mutex.runExclusive(async () => {
@@ -135,6 +180,7 @@ export async function openOutbox(
         await storage.records.removeValue(key);
         publishRecords(snapshot.records.filter((record) => record.key !== key));
         if (rejection) await storage.rejections.removeValue(key).catch(logError);
+        await removeFinishedBatches();
       }),
   };
 }

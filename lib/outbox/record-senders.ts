@@ -8,7 +8,9 @@ import {
 } from '@home-care-clock/domain';
 
 import type { SendRequest } from '@/lib/api/transport';
+import type { Cache } from '@/lib/cache/cache-schemas';
 import type { ServerData } from '@/lib/cache/merge-server-data';
+import { logError } from '@/lib/log-error';
 import type { PhotoStore } from '@/lib/photos/photo-store';
 import type { Services } from '@/lib/services';
 
@@ -19,6 +21,7 @@ const PHOTO_UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 export interface SendContext {
   services: Services;
   sendRequest: SendRequest;
+  cache: Cache;
   photos: PhotoStore;
   /** False only for the first attempt, straight after the user's action. */
   isDelayed: boolean;
@@ -71,7 +74,9 @@ const RECORD_SENDERS: {
     assertAcknowledgedId(trip.id, body.id);
     return { trips: [trip] };
   },
-  async photo({ incidentId, photoId }, { sendRequest, services, photos }) {
+  async photo({ incidentId, photoId }, { sendRequest, services, cache, photos }) {
+    // The response to an earlier upload was lost, or the record was enqueued again after it.
+    if (cache.getData().incidents[incidentId]?.photoKeys.includes(photoId)) return {};
     const bytes = await photos.readPhoto(photoId);
     if (!bytes)
       throw new ApiError('unsupported_media_type', `Photo ${photoId} is not on this phone`);
@@ -90,7 +95,7 @@ const RECORD_SENDERS: {
       assertAcknowledgedId(result.photoKey, photoId);
       return { incidents: [result.incident] };
     } finally {
-      await filePart.dispose();
+      await filePart.dispose().catch(logError);
     }
   },
   async photoWithdrawal({ incidentId, photoId }, { sendRequest }) {
@@ -100,7 +105,8 @@ const RECORD_SENDERS: {
       assertAcknowledgedId(incident.id, incidentId);
       return { incidents: [incident] };
     } catch (error) {
-      if (hasErrorCode(error, 'photo_already_uploaded')) return {};
+      if (hasErrorCode(error, 'photo_already_uploaded') || hasErrorCode(error, 'not_found'))
+        return {};
       throw error;
     }
   },

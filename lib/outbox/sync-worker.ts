@@ -29,8 +29,11 @@ export function isRefusal(error: unknown): error is ApiError {
   );
 }
 
-function affectsEveryRecord(error: unknown): boolean {
-  return error instanceof NetworkError || (error instanceof ApiError && error.status < 500);
+/** Whether the next record would fail in the same way, so that the worker stops. */
+export function affectsEveryRecord(error: unknown): boolean {
+  return error instanceof ApiError
+    ? error.status < 500 && !isRefusal(error)
+    : error instanceof NetworkError;
 }
 
 /** Delivers records one at a time in enqueue order, and retries with backoff without limit. */
@@ -40,11 +43,10 @@ export function createSyncWorker<Acknowledgement>(
   const { outbox, signal } = options;
 
   function findNextRecord(delayedKeys: Set<string>): OutboxRecord | undefined {
-    const { records } = outbox.getSnapshot();
-    return records.find((record) => {
+    return outbox.getSnapshot().records.find((record) => {
       if (record.rejection || !options.isAssigned(record)) return false;
       const parentId = getParentRecordId(record);
-      const isWaiting = parentId !== null && records.some(({ payload }) => payload.id === parentId);
+      const isWaiting = parentId !== null && outbox.hasRecord(parentId);
       return !isWaiting && !delayedKeys.has(getOrderingKey(record)) && !delayedKeys.has(record.key);
     });
   }

@@ -16,7 +16,9 @@ export type CollectionChanges<Schemas extends CollectionSchemas> = {
 
 /** Immutable collections in memory, persisted as one storage key per entity. */
 export interface EntityStore<Schemas extends CollectionSchemas> {
-  readonly unreadableCount: number;
+  /** Whether any stored entity could not be read and has not been replaced since. */
+  hasUnreadableEntities(): boolean;
+  removeUnreadableEntities(): Promise<void>;
   getData(): Collections<Schemas>;
   /**
    * Applies `changes` in memory at once, and resolves when they are persisted. After a failed
@@ -33,10 +35,11 @@ export async function openEntityStore<Schemas extends CollectionSchemas>(
   onChange: (data: Collections<Schemas>) => void,
 ): Promise<EntityStore<Schemas>> {
   const storedKeys = await storage.listKeys();
+  const unreadableKeys = new Set(storedKeys);
+  /** In the order of each entity's last change. */
   const pendingWrites = new Map<string, unknown>();
   const writeMutex = new Mutex();
   let data: Record<string, Record<string, unknown>> = {};
-  let readableCount = 0;
   let isClosed = false;
 
   async function loadCollection(name: string, schema: z.ZodType): Promise<void> {
@@ -45,9 +48,15 @@ export async function openEntityStore<Schemas extends CollectionSchemas>(
       const entity = await storage.readValue(key, schema);
       if (entity === null) return;
       entities[key.slice(name.length + 1)] = entity;
-      readableCount += 1;
+      unreadableKeys.delete(key);
     };
     await Promise.all(storedKeys.filter((key) => key.startsWith(`${name}/`)).map(loadEntity));
+  }
+
+  function scheduleWrite(key: string, entity: unknown): void {
+    unreadableKeys.delete(key);
+    pendingWrites.delete(key);
+    pendingWrites.set(key, entity);
   }
 
   /** An entity with unchanged content keeps its identity and is not written again. */
@@ -57,13 +66,16 @@ export async function openEntityStore<Schemas extends CollectionSchemas>(
       if (JSON.stringify(entities[id] ?? null) === JSON.stringify(entity)) continue;
       if (entity === null) delete entities[id];
       else entities[id] = entity;
-      pendingWrites.set(`${name}/${id}`, entity);
+      scheduleWrite(`${name}/${id}`, entity);
       data = { ...data, [name]: entities };
     }
   }
 
   async function flushWrites(): Promise<void> {
-    for (const [key, entity] of pendingWrites) {
+    // Removals go first, because on a full disk they make room for the writes.
+    const writes = [...pendingWrites];
+    const removals = writes.filter(([, entity]) => entity === null);
+    for (const [key, entity] of [...removals, ...writes.filter(([, entity]) => entity !== null)]) {
       await (entity === null ? storage.removeValue(key) : storage.writeValue(key, entity));
       if (pendingWrites.get(key) === entity) pendingWrites.delete(key);
     }
@@ -72,16 +84,22 @@ export async function openEntityStore<Schemas extends CollectionSchemas>(
   await Promise.all(Object.entries(schemas).map(([name, schema]) => loadCollection(name, schema)));
 
   const getData = (): Collections<Schemas> => data as Collections<Schemas>;
+
+  async function applyChanges(changes: CollectionChanges<Schemas>): Promise<void> {
+    if (isClosed) throw new Error('applyChanges was called after closeStore');
+    const previousData = data;
+    for (const [name, entities] of Object.entries(changes)) updateCollection(name, entities ?? {});
+    if (data !== previousData) onChange(getData());
+    await writeMutex.runExclusive(flushWrites);
+  }
+
   return {
-    unreadableCount: storedKeys.length - readableCount,
     getData,
-    async applyChanges(changes) {
-      if (isClosed) throw new Error('applyChanges was called after closeStore');
-      const previousData = data;
-      for (const [name, entities] of Object.entries(changes))
-        updateCollection(name, entities ?? {});
-      if (data !== previousData) onChange(getData());
-      await writeMutex.runExclusive(flushWrites);
+    applyChanges,
+    hasUnreadableEntities: () => unreadableKeys.size > 0,
+    removeUnreadableEntities() {
+      for (const key of unreadableKeys) scheduleWrite(key, null);
+      return applyChanges({});
     },
     async closeStore() {
       isClosed = true;

@@ -9,13 +9,16 @@ import {
 import { fetchVisitRecords, LIST_OPTIONS } from '@/lib/api/fetch-visit-records';
 import type { SendRequest } from '@/lib/api/transport';
 import { getMetadata, updateMetadata } from '@/lib/cache/cache';
-import { coversRange, getCacheWindow, mergeRanges } from '@/lib/cache/cache-ranges';
+import { getCacheWindow, intersectRanges, mergeRanges } from '@/lib/cache/cache-ranges';
 import type { Cache } from '@/lib/cache/cache-schemas';
 import { isVisitRelevant, planEviction } from '@/lib/cache/evict-cache';
 import { mergeServerData } from '@/lib/cache/merge-server-data';
 
 /** How long before a range an entry can start and still be found to overlap it. */
 const ENTRY_LOOKBACK_MS = 31 * DAY_MS;
+
+/** How many requested ranges, and how many requested visits, stay cached. Android allows 6 MB. */
+export const MAX_REQUESTED_COUNT = 4;
 
 export interface DownloaderOptions {
   userId: string;
@@ -27,18 +30,26 @@ export interface DownloaderOptions {
 }
 
 export interface Downloader {
-  /** Downloads the profile and the cache window, then evicts what is no longer needed. */
+  /** Downloads the profile, the cache window and the latest requests, and evicts the rest. */
   refreshCache(): Promise<void>;
-  /** Downloads a range outside the cache window and keeps it until the app restarts. */
+  /** Downloads a range outside the cache window. The latest are kept until the app restarts. */
   downloadRange(range: TimeRange): Promise<void>;
-  /** Downloads one visit with its records and keeps it until the app restarts. */
+  /** Downloads one visit with its records. The latest are kept until the app restarts. */
   downloadVisit(shiftId: string): Promise<void>;
+}
+
+/** Adds `request` as the most recent of at most `MAX_REQUESTED_COUNT` distinct requests. */
+function appendRequest<Request>(requests: Request[], request: Request): Request[] {
+  const otherRequests = requests.filter(
+    (other) => JSON.stringify(other) !== JSON.stringify(request),
+  );
+  return [...otherRequests, request].slice(-MAX_REQUESTED_COUNT);
 }
 
 export function createDownloader(options: DownloaderOptions): Downloader {
   const { userId, sendRequest, cache } = options;
-  const requestedShiftIds = new Set<string>();
-  const requestedRanges: TimeRange[] = [];
+  let requestedShiftIds: string[] = [];
+  let requestedRanges: TimeRange[] = [];
 
   async function fetchShift(id: string): Promise<void> {
     const shift = await sendRequest('getShift', { params: { id } }).catch((error: unknown) => {
@@ -80,7 +91,7 @@ export function createDownloader(options: DownloaderOptions): Downloader {
       if (isVisitRelevant(visit, { from, to })) omittedIds.add(id);
     }
     for (const { id } of shifts) omittedIds.delete(id);
-    for (const id of omittedIds) await fetchShift(id);
+    for (const id of omittedIds) await fetchVisit(id);
   }
 
   async function fetchRecords(filter: TimeRange | { shiftId: string }): Promise<void> {
@@ -94,33 +105,48 @@ export function createDownloader(options: DownloaderOptions): Downloader {
     await mergeServerData(cache, { trips });
   }
 
-  async function fetchRange({ from, to }: TimeRange): Promise<void> {
-    const range = { from, to };
+  async function fetchRange(range: TimeRange): Promise<void> {
     await Promise.all([fetchShifts(range), fetchRecords(range), fetchTrips(range)]);
+  }
+
+  async function fetchVisit(shiftId: string): Promise<void> {
+    await Promise.all([fetchShift(shiftId), fetchRecords({ shiftId })]);
+  }
+
+  async function evictCache(cacheWindow: TimeRange): Promise<void> {
+    const ranges = [cacheWindow, ...requestedRanges];
+    const pinnedShiftIds = new Set([...requestedShiftIds, ...options.getPinnedShiftIds()]);
+    const downloadedRanges = intersectRanges(getMetadata(cache.getData()).downloadedRanges, ranges);
+    await Promise.all([
+      updateMetadata(cache, { downloadedRanges }),
+      cache.applyChanges(planEviction(cache.getData(), ranges, pinnedShiftIds)),
+    ]);
   }
 
   return {
     async refreshCache() {
       const profile = await sendRequest('getProfile', {});
       const cacheWindow = getCacheWindow(options.getCurrentTime(), profile.agency);
-      await Promise.all([updateMetadata(cache, { profile }), fetchRange(cacheWindow)]);
-
-      const previousRanges = getMetadata(cache.getData()).downloadedRanges;
-      const completedRanges = requestedRanges.filter((range) => coversRange(previousRanges, range));
-      const downloadedRanges = mergeRanges([cacheWindow, ...completedRanges]);
-      await updateMetadata(cache, { downloadedRanges, lastSyncAt: options.getCurrentTime() });
-      const pinnedShiftIds = new Set([...requestedShiftIds, ...options.getPinnedShiftIds()]);
-      await cache.applyChanges(
-        planEviction(cache.getData(), [cacheWindow, ...requestedRanges], pinnedShiftIds),
-      );
+      try {
+        await Promise.all([
+          updateMetadata(cache, { profile }),
+          ...mergeRanges([cacheWindow, ...requestedRanges]).map(fetchRange),
+          ...requestedShiftIds.map(fetchVisit),
+        ]);
+        await cache.removeUnreadableEntities();
+        await updateMetadata(cache, { lastSyncAt: options.getCurrentTime() });
+      } finally {
+        // A download that fails on a full disk succeeds only after an eviction.
+        await evictCache(cacheWindow);
+      }
     },
-    async downloadRange(range) {
-      requestedRanges.push(range);
-      await fetchRange(range);
+    downloadRange({ from, to }) {
+      requestedRanges = appendRequest(requestedRanges, { from, to });
+      return fetchRange({ from, to });
     },
-    async downloadVisit(shiftId) {
-      requestedShiftIds.add(shiftId);
-      await Promise.all([fetchShift(shiftId), fetchRecords({ shiftId })]);
+    downloadVisit(shiftId) {
+      requestedShiftIds = appendRequest(requestedShiftIds, shiftId);
+      return fetchVisit(shiftId);
     },
   };
 }

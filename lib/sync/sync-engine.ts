@@ -7,6 +7,7 @@ import { getRecordShiftId } from '@/lib/outbox/outbox-record';
 import { createDownloader, type Downloader } from './downloader';
 import { syncInbox } from './sync-inbox';
 import { createUploader, type Uploader, type UploaderOptions } from './uploader';
+import { removeAcceptedRecords } from './user-storage';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -33,7 +34,13 @@ export function createSyncEngine(userId: string, options: UploaderOptions): Sync
   });
 
   const taskOptions = { intervalMs: REFRESH_INTERVAL_MS, signal };
-  const triggerRefresh = createRetryingTask({ ...taskOptions, runTask: refreshCache });
+  const triggerRefresh = createRetryingTask({
+    ...taskOptions,
+    async runTask() {
+      await refreshCache();
+      await removeAcceptedRecords(options.storage);
+    },
+  });
   const triggerInboxSync = createRetryingTask({
     ...taskOptions,
     async runTask() {

@@ -6,7 +6,7 @@ import { mergeServerData, type ServerData } from '@/lib/cache/merge-server-data'
 import type { RecordBatch } from '@/lib/outbox/outbox';
 import type { OutboxRecord } from '@/lib/outbox/outbox-record';
 import { sendRecord } from '@/lib/outbox/record-senders';
-import { createSyncWorker, isRefusal } from '@/lib/outbox/sync-worker';
+import { affectsEveryRecord, createSyncWorker } from '@/lib/outbox/sync-worker';
 import type { Services } from '@/lib/services';
 
 import type { UserStorage } from './user-storage';
@@ -38,10 +38,10 @@ export function createUploader(options: UploaderOptions): Uploader {
     const isDelayed =
       Math.abs(services.clock.getCurrentTime() - submissionTime) > REQUEST_TIMEOUT_MS;
     try {
-      return await sendRecord(record, { services, sendRequest, photos, isDelayed });
+      return await sendRecord(record, { services, sendRequest, cache, photos, isDelayed });
     } catch (error) {
       // The records behind this one have missed their first attempt too.
-      if (record.type !== 'photo' && !isRefusal(error)) submissionTimes.clear();
+      if (record.type !== 'photo' && affectsEveryRecord(error)) submissionTimes.clear();
       throw error;
     }
   }
@@ -74,7 +74,8 @@ export function createUploader(options: UploaderOptions): Uploader {
   return {
     triggerUpload,
     async submitRecords(batch) {
-      submissionTimes.set(batch[0].payload.id, services.clock.getCurrentTime());
+      const now = services.clock.getCurrentTime();
+      for (const { payload } of batch) submissionTimes.set(payload.id, now);
       await outbox.enqueueRecords(batch);
       void triggerUpload();
     },

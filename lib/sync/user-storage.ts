@@ -1,4 +1,4 @@
-import { openCache } from '@/lib/cache/cache';
+import { hasCachedRecord, openCache } from '@/lib/cache/cache';
 import type { Cache, CacheData } from '@/lib/cache/cache-schemas';
 import { DRAFT_SCHEMAS, type DraftData, type DraftStore } from '@/lib/drafts/draft';
 import { logError } from '@/lib/log-error';
@@ -28,15 +28,20 @@ export interface UserData {
 
 /** Deletes drafts that were submitted just before the app was terminated. */
 function deleteSubmittedDrafts({ cache, outbox, drafts }: UserStorage): Promise<void> {
-  const isSubmitted = (recordId: string): boolean =>
-    outbox.getSnapshot().records.some(({ payload }) => payload.id === recordId) ||
-    Object.values(cache.getData()).some((collection) => recordId in collection);
-  const submittedDrafts = Object.entries(drafts.getData().forms).filter(([, draft]) =>
-    isSubmitted(draft.recordId),
+  const submittedDrafts = Object.entries(drafts.getData().forms).filter(
+    ([, { recordId }]) => outbox.hasRecord(recordId) || hasCachedRecord(cache.getData(), recordId),
   );
   return drafts.applyChanges({
     forms: Object.fromEntries(submittedDrafts.map(([key]) => [key, null])),
   });
+}
+
+/** Removes rejected records that the server has after all, from a delayed earlier attempt. */
+export async function removeAcceptedRecords({ cache, outbox }: UserStorage): Promise<void> {
+  for (const record of outbox.getSnapshot().records) {
+    if (record.rejection && hasCachedRecord(cache.getData(), record.payload.id))
+      await outbox.removeRecord(record);
+  }
 }
 
 /** Deletes the photos that no record or draft refers to. Must not run while one is being attached. */
@@ -47,7 +52,7 @@ export async function deleteUnreferencedPhotos({
 }: UserStorage): Promise<void> {
   const photoIds = await photos.listPhotoIds();
   const { records, unreadableCount } = outbox.getSnapshot();
-  if (unreadableCount + drafts.unreadableCount > 0) return;
+  if (unreadableCount > 0 || drafts.hasUnreadableEntities()) return;
 
   const referencedIds = new Set([
     ...records.flatMap(listRecordPhotoIds),
