@@ -6,6 +6,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Button } from '@/components/atoms/button';
 import { AppFrame } from '@/components/organisms/session/app-frame';
 import { EntryScreen } from '@/components/organisms/session/entry-screen';
+import { SignOutSheet } from '@/components/organisms/session/sign-out-sheet';
 import { UnlockScreen } from '@/components/organisms/session/unlock-screen';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { ColorSchemeProvider } from '@/contexts/color-scheme-context';
@@ -30,8 +31,20 @@ function LockScreen(): ReactElement {
   return <UnlockScreen unlock={useUnlock()} signOut={useSignOut()} />;
 }
 
+function StorageErrorScreen(): ReactElement {
+  const { retryRestore } = useSession();
+  const signOut = useSignOut();
+  return (
+    <EntryScreen message="This phone’s storage couldn’t be read. Nothing has been deleted.">
+      <Button label="Try again" onPress={retryRestore} />
+      <Button label="Sign out" variant="plain" onPress={signOut.requestSignOut} />
+      <SignOutSheet control={signOut} />
+    </EntryScreen>
+  );
+}
+
 export default function RootLayout(): ReactElement | null {
-  const { session, isInForeground, retryRestore, abandonSession } = useSession();
+  const { session, isInForeground } = useSession();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = (areFontsLoaded || fontError !== null) && session.status !== 'starting';
 
@@ -44,13 +57,10 @@ export default function RootLayout(): ReactElement | null {
     <ColorSchemeProvider>
       <AppFrame
         lockScreen={isLocked(session) ? <LockScreen /> : null}
-        isCovered={!isInForeground && session.status === 'unlocked'}
+        isCovered={!isInForeground && session.status !== 'biometrics_required'}
       >
         {session.status === 'storage_error' ? (
-          <EntryScreen message="This phone’s storage couldn’t be read. Nothing has been deleted.">
-            <Button label="Try again" onPress={retryRestore} />
-            <Button label="Sign in again" variant="plain" onPress={abandonSession} />
-          </EntryScreen>
+          <StorageErrorScreen />
         ) : (
           <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
             <Stack.Protected guard={isSignedIn(session)}>

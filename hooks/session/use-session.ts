@@ -4,7 +4,6 @@ import { useStoreDispatch, useStoreSelector } from '@/hooks/use-store';
 import type { SessionState } from '@/lib/auth/session-machine';
 import { selectProfile } from '@/store/selectors/profile';
 import { restoreSession } from '@/store/thunks/restore-session';
-import { endSession } from '@/store/thunks/sign-out';
 
 export interface SessionControl {
   session: SessionState;
@@ -12,8 +11,6 @@ export interface SessionControl {
   profile: Profile | null;
   isInForeground: boolean;
   retryRestore: () => void;
-  /** Gives up on the stored session. The outbox is kept. */
-  abandonSession: () => void;
 }
 
 export function useSession(): SessionControl {
@@ -23,6 +20,5 @@ export function useSession(): SessionControl {
     profile: useStoreSelector(selectProfile),
     isInForeground: useStoreSelector((state) => state.device.appStatus === 'active'),
     retryRestore: () => void dispatch(restoreSession()),
-    abandonSession: () => void dispatch(endSession('requested')),
   };
 }

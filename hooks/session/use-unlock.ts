@@ -1,5 +1,5 @@
 import { loginSchema, validateFields } from '@home-care-clock/domain';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useForm } from '@/hooks/forms/use-form';
@@ -9,30 +9,16 @@ import { FormError } from '@/lib/forms/form';
 import { BIOMETRIC_NAMES, describePasswordFailure } from '@/lib/wording/session-wording';
 import { selectProfile } from '@/store/selectors/profile';
 import { sendSessionEvent } from '@/store/slices/session-slice';
-import { unlockWithBiometrics, unlockWithPassword } from '@/store/thunks/unlock';
+import { unlockWithPassword } from '@/store/thunks/unlock';
 
 const passwordSchema = loginSchema.pick({ password: true });
 
-/** Prompts for biometrics once when the unlock screen mounts. */
 export function useUnlock(): UnlockControl {
   const dispatch = useStoreDispatch();
   const session = useStoreSelector((state) => state.session);
   const biometricType = useStoreSelector((state) => state.device.biometricType);
   const profile = useStoreSelector(selectProfile);
-  const isPromptOpenRef = useRef(false);
-
-  function promptBiometrics(): void {
-    if (isPromptOpenRef.current) return;
-    isPromptOpenRef.current = true;
-    dispatch(sendSessionEvent({ type: 'biometrics_chosen' }));
-    void dispatch(unlockWithBiometrics()).finally(() => (isPromptOpenRef.current = false));
-  }
-
-  const handleMount = useEffectEvent(promptBiometrics);
-  useEffect(() => {
-    Keyboard.dismiss();
-    handleMount();
-  }, []);
+  const isInBackground = useStoreSelector((state) => state.device.appStatus === 'background');
 
   const passwordForm = useForm({
     initialValues: { password: '' },
@@ -43,12 +29,20 @@ export function useUnlock(): UnlockControl {
     },
   });
 
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // A password left in the field would let the next person unlock the app, or read it.
+  const clearPassword = useEffectEvent(() => passwordForm.getField('password').onChange(''));
+  useEffect(() => {
+    if (isInBackground) clearPassword();
+  }, [isInBackground]);
+
   return {
     session,
     firstName: profile?.user.displayName.split(' ')[0],
     biometricName: BIOMETRIC_NAMES[biometricType ?? 'biometrics'],
     passwordForm,
-    promptBiometrics,
+    promptBiometrics: () => dispatch(sendSessionEvent({ type: 'biometrics_chosen' })),
     choosePassword: () => dispatch(sendSessionEvent({ type: 'password_chosen' })),
   };
 }

@@ -2,6 +2,8 @@ import { MINUTE_MS } from '@home-care-clock/domain';
 
 import type { AppStatus, Services } from '@/lib/services';
 
+import { startStopwatch } from './stopwatch';
+
 export const BACKGROUND_LOCK_MS = 5 * MINUTE_MS;
 
 /** A dialog or camera left open for longer than this means that the phone was left unattended. */
@@ -19,8 +21,7 @@ export interface BackgroundTracker {
 
 export function createBackgroundTracker({ appState, clock }: Services): BackgroundTracker {
   let openDialogCount = 0;
-  let backgroundStart: { wallTime: number; monotonicTime: number; isDialogOpen: boolean } | null =
-    null;
+  let backgroundPeriod: { getElapsedMs: () => number; isDialogOpen: boolean } | null = null;
 
   async function waitUntilActive(): Promise<void> {
     if (appState.getStatus() === 'active') return;
@@ -45,19 +46,20 @@ export function createBackgroundTracker({ appState, clock }: Services): Backgrou
       }
     },
     recordStatus(status) {
-      const wallTime = clock.getCurrentTime();
-      const monotonicTime = clock.getMonotonicTime();
       if (status === 'background') {
-        backgroundStart ??= { wallTime, monotonicTime, isDialogOpen: openDialogCount > 0 };
+        backgroundPeriod ??= {
+          getElapsedMs: startStopwatch(clock),
+          isDialogOpen: openDialogCount > 0,
+        };
         // A request that never settles exempts one background period, not every later one.
         openDialogCount = 0;
       }
-      if (status !== 'active' || !backgroundStart) return null;
+      if (status !== 'active' || !backgroundPeriod) return null;
 
-      const start = backgroundStart;
-      backgroundStart = null;
-      const elapsedMs = Math.max(wallTime - start.wallTime, monotonicTime - start.monotonicTime);
-      return start.isDialogOpen && elapsedMs <= MAX_SYSTEM_DIALOG_MS ? null : elapsedMs;
+      const { getElapsedMs, isDialogOpen } = backgroundPeriod;
+      backgroundPeriod = null;
+      const elapsedMs = getElapsedMs();
+      return isDialogOpen && elapsedMs <= MAX_SYSTEM_DIALOG_MS ? null : elapsedMs;
     },
   };
 }

@@ -2,7 +2,6 @@ import { ApiError, type AuthResult, DAY_MS, MINUTE_MS, SECOND_MS } from '@home-c
 
 import type { Transport } from '@/lib/api/transport';
 import { waitForTimeout } from '@/lib/async/wait-for-timeout';
-import type { Clock } from '@/lib/services';
 
 import { verifyPassword } from './password-verifier';
 import type { SessionRecord } from './session-record';
@@ -16,6 +15,7 @@ const MAX_DELAY_MS = 15 * MINUTE_MS;
 
 export type PasswordFailure =
   | { outcome: 'incorrect' | 'incorrect_offline' | 'connection_required' | 'deactivated' }
+  | { outcome: 'interrupted' }
   | { outcome: 'delayed'; remainingMs: number };
 
 export type PasswordResult =
@@ -26,7 +26,6 @@ export type PasswordResult =
 export interface PasswordCheckDependencies {
   transport: Transport;
   sessionStore: SessionStore;
-  clock: Clock;
 }
 
 function getRemainingDelayMs(
@@ -35,7 +34,7 @@ function getRemainingDelayMs(
 ): number {
   if (offlineFailureCount < FAILURES_BEFORE_DELAY) return 0;
   const delayMs = INITIAL_DELAY_MS * 2 ** (offlineFailureCount - FAILURES_BEFORE_DELAY);
-  return Math.max(0, Math.min(delayMs, MAX_DELAY_MS) - Math.abs(now - lastOfflineFailureAt));
+  return Math.max(0, Math.min(delayMs, MAX_DELAY_MS) - (now - lastOfflineFailureAt));
 }
 
 /** Undefined when the server gives no verdict. Only success, our 401 and our 403 are verdicts. */
@@ -58,21 +57,25 @@ async function requestVerdict(
 
 /** Checks the signed-in user's password with the server or, failing that, against the verifier. */
 export async function checkPassword(
+  email: string,
   password: string,
-  session: SessionRecord,
-  { transport, sessionStore, clock }: PasswordCheckDependencies,
+  { transport, sessionStore }: PasswordCheckDependencies,
 ): Promise<PasswordResult> {
-  const verdictRequest = requestVerdict(transport, session.email, password);
+  const verdictRequest = requestVerdict(transport, email, password);
   const verdict = await Promise.race([verdictRequest, waitForTimeout(VERDICT_TIMEOUT_MS)]);
   if (verdict) return verdict;
 
-  const now = clock.getCurrentTime();
+  // `latestObservedAt` never decreases, so setting the clock back reverses neither limit, and
+  // setting it forward to skip a delay uses up the validity period.
+  await sessionStore.checkTimeout();
+  const session = sessionStore.getSession();
   if (
-    !session.passwordVerifier ||
-    now - session.lastServerContactAt > OFFLINE_PASSWORD_VALIDITY_MS
+    !session?.passwordVerifier ||
+    session.latestObservedAt - session.lastServerContactAt > OFFLINE_PASSWORD_VALIDITY_MS
   ) {
     return (await verdictRequest) ?? { outcome: 'connection_required' };
   }
+  const now = session.latestObservedAt;
   const remainingMs = getRemainingDelayMs(session, now);
   if (remainingMs > 0) return { outcome: 'delayed', remainingMs };
 

@@ -62,6 +62,18 @@ export function getTokenFields(
   };
 }
 
+/** The token's times after a clock that was set back is accepted as correct at `now`. */
+export function getRebasedTokenTimes(
+  session: SessionRecord,
+  now: number,
+): Pick<SessionRecord, 'accessTokenExpiresAt' | 'serverTimeOffsetMs'> {
+  const setBackMs = Math.max(0, session.latestObservedAt - now);
+  return {
+    accessTokenExpiresAt: session.accessTokenExpiresAt - setBackMs,
+    serverTimeOffsetMs: session.serverTimeOffsetMs + setBackMs,
+  };
+}
+
 /** The lock fields after a successful password check at `now`. */
 export function getUnlockedFields(now: number): z.infer<typeof lockFieldsSchema> {
   return {

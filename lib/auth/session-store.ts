@@ -2,11 +2,14 @@ import { Mutex } from 'async-mutex';
 
 import { logError } from '@/lib/log-error';
 import type { Services } from '@/lib/services';
-import { SECURE_KEYS } from '@/lib/storage/storage-keys';
+import { KEY_PREFIXES, SECURE_KEYS } from '@/lib/storage/storage-keys';
 import { readValue, serializeValue } from '@/lib/storage/versioned-json';
 
 import { type SessionRecord, sessionRecordSchema } from './session-record';
 import { applyClockReading } from './session-timeout';
+
+/** Present in key-value storage while secure storage holds a session that it failed to delete. */
+const SIGNED_OUT_KEY = `${KEY_PREFIXES.installation}/signed-out`;
 
 /** The sign-in session, held in memory and written through to secure storage. */
 export interface SessionStore {
@@ -20,7 +23,11 @@ export interface SessionStore {
   checkTimeout(): Promise<void>;
 }
 
-export function createSessionStore({ secureStorage, clock }: Services): SessionStore {
+export function createSessionStore({
+  secureStorage,
+  keyValueStorage,
+  clock,
+}: Services): SessionStore {
   const writeMutex = new Mutex();
   let session: SessionRecord | null = null;
   /** The monotonic time that corresponds to `session.latestObservedAt`. */
@@ -39,6 +46,17 @@ export function createSessionStore({ secureStorage, clock }: Services): SessionS
     observedMonotonicTime = clock.getMonotonicTime();
   }
 
+  async function replaceSession(nextSession: SessionRecord | null): Promise<void> {
+    setSession(nextSession);
+    try {
+      await writeSession();
+    } catch (error) {
+      if (!nextSession) await keyValueStorage.setItem(SIGNED_OUT_KEY, 'true');
+      throw error;
+    }
+    await keyValueStorage.removeItem(SIGNED_OUT_KEY);
+  }
+
   async function updateSession(fields: Partial<SessionRecord>): Promise<boolean> {
     if (!session) return false;
     session = { ...session, ...fields };
@@ -55,13 +73,11 @@ export function createSessionStore({ secureStorage, clock }: Services): SessionS
   return {
     getSession: () => session,
     updateSession,
+    replaceSession,
     async loadSession() {
-      setSession(await readValue(secureStorage, SECURE_KEYS.session, sessionRecordSchema));
+      if (await keyValueStorage.getItem(SIGNED_OUT_KEY)) await replaceSession(null).catch(logError);
+      else setSession(await readValue(secureStorage, SECURE_KEYS.session, sessionRecordSchema));
       return session;
-    },
-    replaceSession(nextSession) {
-      setSession(nextSession);
-      return writeSession();
     },
     async checkTimeout() {
       if (!session) return;

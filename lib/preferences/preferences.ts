@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/lib/services';
 import { KEY_PREFIXES } from '@/lib/storage/storage-keys';
-import { readValue, serializeValue } from '@/lib/storage/versioned-json';
+import { deserializeValue, serializeValue } from '@/lib/storage/versioned-json';
 
 const preferencesSchema = z.object({
   biometrics: z.enum(['undecided', 'enabled', 'disabled']),
@@ -21,13 +21,17 @@ function getPreferencesKey(userId: string): string {
   return `${KEY_PREFIXES.preferences}/${userId}`;
 }
 
+/** A failed read rejects. A corrupt value reads as the defaults, so that it never blocks sign-in. */
 export async function readPreferences(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<Preferences> {
-  return (
-    (await readValue(storage, getPreferencesKey(userId), preferencesSchema)) ?? DEFAULT_PREFERENCES
-  );
+  const text = await storage.getItem(getPreferencesKey(userId));
+  try {
+    return text === null ? DEFAULT_PREFERENCES : deserializeValue(text, preferencesSchema);
+  } catch {
+    return DEFAULT_PREFERENCES;
+  }
 }
 
 export function writePreferences(

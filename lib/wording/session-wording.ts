@@ -48,6 +48,8 @@ export function describePasswordFailure(failure: PasswordFailure): string {
       return 'This phone needs a connection to check your password. Nothing you saved is lost.';
     case 'deactivated':
       return USER_MESSAGE_BY_ERROR_CODE.account_deactivated;
+    case 'interrupted':
+      return 'You were away for a while, so enter your password again.';
     case 'delayed':
       return `Too many tries. Try again in ${formatDelay(failure.remainingMs)}.`;
   }

@@ -5,12 +5,17 @@ import { logError } from '@/lib/log-error';
 import type { AppDispatch, StoreDependencies } from '@/store/dependencies';
 import type { RootState } from '@/store/root-reducer';
 import { setAppStatus } from '@/store/slices/device-slice';
+import { sendSessionEvent } from '@/store/slices/session-slice';
 import { saveClockAction } from '@/store/thunks/clock-action';
 import { restoreSession } from '@/store/thunks/restore-session';
 import { syncNow } from '@/store/thunks/sync';
-import { lockAfterBackground, refreshBiometricType } from '@/store/thunks/unlock';
+import {
+  lockAfterBackground,
+  refreshBiometricType,
+  unlockWithBiometrics,
+} from '@/store/thunks/unlock';
 
-/** Side effects of going to the background, returning to the foreground and unlocking. */
+/** Side effects of going to the background, returning to the foreground, locking and unlocking. */
 export function createLifecycleMiddleware(dependencies: StoreDependencies): Middleware {
   const { backgroundTracker, sessionStore } = dependencies;
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>({
@@ -33,6 +38,21 @@ export function createLifecycleMiddleware(dependencies: StoreDependencies): Midd
           dependencies.services.network.refreshStatus(),
         ]);
       }
+    },
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      sendSessionEvent.match(action) &&
+      ['biometrics_demanded', 'biometrics_chosen'].includes(action.payload.type) &&
+      state.session.status === 'biometrics_required',
+    async effect(_action, { dispatch, condition, subscribe, unsubscribe }) {
+      unsubscribe();
+      // A prompt that never settles must not block the prompt of the next lock.
+      await Promise.race([
+        dispatch(unlockWithBiometrics()),
+        condition((_nextAction, state) => state.session.status !== 'biometrics_required'),
+      ]).finally(subscribe);
     },
   });
 

@@ -19,9 +19,16 @@ function updatePreferences(fields: Partial<Preferences>): AppThunk {
 
 /** Turning biometrics on takes a successful prompt. Returns whether the setting was applied. */
 export function setBiometricsEnabled(isEnabled: boolean): AppThunk<Promise<boolean>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     if (isEnabled && !(await dispatch(promptBiometrics('Confirm it’s you'))).success) return false;
-    await dispatch(updatePreferences({ biometrics: isEnabled ? 'enabled' : 'disabled' }));
+    const { preferences } = getState().userData;
+    try {
+      await dispatch(updatePreferences({ biometrics: isEnabled ? 'enabled' : 'disabled' }));
+    } catch (error) {
+      // The switch must not show a lock that the next launch would not apply.
+      if (isEnabled) dispatch(updateUserData({ preferences }));
+      throw error;
+    }
     return true;
   };
 }

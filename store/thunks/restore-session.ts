@@ -19,7 +19,7 @@ function loadStoredSession(): AppThunk {
     ]);
     if (!session) {
       // Completes a sign-out that was interrupted.
-      await wipeCache(services);
+      await wipeCache(services).catch(logError);
       dispatch(sendSessionEvent({ type: 'session_absent' }));
       return;
     }

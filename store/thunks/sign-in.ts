@@ -18,12 +18,12 @@ export function storePasswordVerifier(password: string): AppThunk {
   };
 }
 
-function startSession(result: AuthResult): AppThunk {
+function startSession(result: AuthResult, password: string): AppThunk {
   return async (dispatch, getState, { services, transport, sessionStore }) => {
     if (getState().session.status !== 'signed_out') return;
     const now = services.clock.getCurrentTime();
     await wipeCache(services);
-    await setRecoveryToken(services.secureStorage, result.user.id, null);
+    await setRecoveryToken(services.secureStorage, result.user.id, null).catch(logError);
     await sessionStore.replaceSession({
       ...getTokenFields(result, now, transport.getServerTimeOffset()),
       ...getUnlockedFields(now),
@@ -36,15 +36,23 @@ function startSession(result: AuthResult): AppThunk {
     }).catch(logError);
     dispatch(sendSessionEvent({ type: 'signed_in' }));
     dispatch(startUserSync(user));
+    dispatch(storePasswordVerifier(password)).catch(logError);
   };
 }
 
 /** Rejects with `ApiError`, `NetworkError` or a storage error. */
 export function signIn(email: string, password: string): AppThunk {
-  return async (dispatch, _getState, { transport, sessionMutex }) => {
+  return async (dispatch, _getState, { transport, sessionStore, sessionMutex }) => {
     const result = await transport.sendRequest('login', { body: { email, password } });
-    await sessionMutex.runExclusive(() => dispatch(startSession(result)));
-    dispatch(storePasswordVerifier(password)).catch(logError);
+    await sessionMutex.runExclusive(async () => {
+      try {
+        await dispatch(startSession(result, password));
+      } catch (error) {
+        // Otherwise the next launch would open an account whose sign-in was reported as failed.
+        await sessionStore.replaceSession(null).catch(logError);
+        throw error;
+      }
+    });
   };
 }
 

@@ -2,7 +2,8 @@ import { BACKGROUND_LOCK_MS } from '@/lib/auth/background-tracker';
 import { applyBiometricError, USER_FALLBACK_ERROR } from '@/lib/auth/biometric-errors';
 import { checkPassword, type PasswordFailure } from '@/lib/auth/check-password';
 import { revokeSession } from '@/lib/auth/revoke-session';
-import { getTokenFields, getUnlockedFields } from '@/lib/auth/session-record';
+import { getRebasedTokenTimes, getTokenFields, getUnlockedFields } from '@/lib/auth/session-record';
+import { startStopwatch } from '@/lib/auth/stopwatch';
 import { logError } from '@/lib/log-error';
 import type { BiometricResult } from '@/lib/services';
 import { type AppThunk, requireUser } from '@/store/dependencies';
@@ -51,12 +52,16 @@ export function promptBiometrics(promptMessage: string): AppThunk<Promise<Biomet
       .catch((): BiometricResult => ({ success: false, error: 'unknown' }));
 }
 
+/** Dispatched by the lifecycle middleware, which allows one prompt at a time. */
 export function unlockWithBiometrics(): AppThunk {
-  return async (dispatch, getState, { sessionStore }) => {
+  return async (dispatch, getState, { services, sessionStore }) => {
     if (getState().session.status !== 'biometrics_required') return;
+    const getElapsedMs = startStopwatch(services.clock);
     const result = await dispatch(promptBiometrics('Unlock Home Care Clock'));
     const session = sessionStore.getSession();
     if (!session || getState().session.status !== 'biometrics_required') return;
+    // The app was left during the prompt, so its result says nothing about who holds the phone now.
+    if (getElapsedMs() >= BACKGROUND_LOCK_MS) return dispatch(unlockWithBiometrics());
 
     if (result.success) {
       // The lock screen may have been open for long enough that the password is now required.
@@ -77,30 +82,31 @@ export function unlockWithPassword(password: string): AppThunk<Promise<PasswordF
   return async (dispatch, _getState, dependencies) => {
     const { transport, sessionStore, services } = dependencies;
     const { signal } = requireUser(dependencies).controller;
-    const session = sessionStore.getSession();
-    if (!session) return { outcome: 'connection_required' };
+    const email = sessionStore.getSession()?.email;
+    if (!email) return { outcome: 'connection_required' };
 
-    const result = await checkPassword(password, session, {
-      transport,
-      sessionStore,
-      clock: services.clock,
-    });
-    if (signal.aborted) return { outcome: 'connection_required' };
+    const getElapsedMs = startStopwatch(services.clock);
+    const result = await checkPassword(email, password, dependencies);
+    const session = sessionStore.getSession();
+    if (!session || signal.aborted) return { outcome: 'connection_required' };
     if (result.outcome === 'deactivated') await dispatch(endSession('deactivated'));
     if (result.outcome !== 'accepted' && result.outcome !== 'accepted_offline') return result;
+    if (getElapsedMs() >= BACKGROUND_LOCK_MS) return { outcome: 'interrupted' };
 
     const now = services.clock.getCurrentTime();
     if (result.outcome === 'accepted') {
       // The agency has given this email to another account.
       if (result.authResult.user.id !== session.userId) return { outcome: 'incorrect' };
-      const replacedToken = sessionStore.getSession()?.refreshToken;
       const tokenFields = getTokenFields(result.authResult, now, transport.getServerTimeOffset());
-      if ((await sessionStore.updateSession(tokenFields)) && replacedToken) {
-        revokeSession(transport, replacedToken).catch(logError);
+      if (await sessionStore.updateSession(tokenFields)) {
+        revokeSession(transport, session.refreshToken).catch(logError);
       }
       dispatch(storePasswordVerifier(password)).catch(logError);
     }
-    await sessionStore.updateSession(getUnlockedFields(now));
+    await sessionStore.updateSession({
+      ...getUnlockedFields(now),
+      ...(result.outcome === 'accepted_offline' && getRebasedTokenTimes(session, now)),
+    });
     dispatch(sendSessionEvent({ type: 'password_accepted' }));
     return null;
   };
