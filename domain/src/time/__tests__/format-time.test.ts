@@ -8,6 +8,7 @@ import {
   formatDateTime,
   formatDuration,
   formatLongDate,
+  formatNearbyTime,
   formatTime,
   formatTimeWindow,
 } from '../format-time';
@@ -57,4 +58,12 @@ it.each([
   [4801, '80 h 1 min'],
 ])('formats %i minutes', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
+});
+
+it('adds the date to a time only on another local day', () => {
+  const instant = toMarchInstant(4, '08:00');
+  expect(formatNearbyTime(instant, toMarchInstant(4, '23:59'), NEW_YORK)).toBe('8:00 AM');
+  expect(formatNearbyTime(instant, toMarchInstant(5, '00:00'), NEW_YORK)).toBe(
+    'Thu, Mar 4, 8:00 AM',
+  );
 });
