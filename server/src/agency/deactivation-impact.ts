@@ -21,5 +21,6 @@ export function countDeactivationImpact(
     ])
     .where('shifts.agencyId', '=', caller.agencyId)
     .where(personColumn, '=', personId)
+    .where('shifts.status', 'not in', ['completed', 'missed'])
     .executeTakeFirstOrThrow();
 }

@@ -1,4 +1,10 @@
-import { type Client, hasRole, type Page, type RouteRequest } from '@home-care-clock/domain';
+import {
+  type Client,
+  clientSchema,
+  hasRole,
+  type Page,
+  type RouteRequest,
+} from '@home-care-clock/domain';
 import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
 
 import { fetchDirectoryPage } from '../agency/directory-query';
@@ -7,11 +13,16 @@ import { isClientVisibleToCaller } from '../auth/visibility';
 import type { Database, Tables } from '../database/tables';
 import type { RequestContext } from '../http/request-context';
 
+const CLIENT_COLUMNS = clientSchema.keyof().options;
+
 function selectClients(
   database: Database,
   caller: Caller,
 ): SelectQueryBuilder<Tables, 'clients', Client> {
-  return database.selectFrom('clients').selectAll().where(isClientVisibleToCaller(caller));
+  return database
+    .selectFrom('clients')
+    .select(CLIENT_COLUMNS)
+    .where(isClientVisibleToCaller(caller));
 }
 
 export function listClients(
@@ -21,7 +32,6 @@ export function listClients(
   return fetchDirectoryPage(selectClients(database, caller), query, {
     table: 'clients',
     nameColumn: 'clients.name',
-    searchColumns: ['clients.address', 'clients.medicaidId'],
   });
 }
 
@@ -73,6 +83,6 @@ export function saveClient(
     .updateTable('clients')
     .set(fields)
     .where('id', '=', id)
-    .returningAll()
+    .returning(CLIENT_COLUMNS)
     .executeTakeFirstOrThrow();
 }

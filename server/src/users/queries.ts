@@ -20,7 +20,6 @@ export function listUsers(
   return fetchDirectoryPage(selectUsers(database, caller.agencyId), query, {
     table: 'users',
     nameColumn: 'users.displayName',
-    searchColumns: ['users.email', 'users.employeeNumber'],
   });
 }
 
