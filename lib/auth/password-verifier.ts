@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { CryptoService } from '@/lib/services';
 
-/** The highest power of two that takes under 1 s without a JIT compiler; see docs/sign-in.md. */
+/** Aims at 1 s at most on a phone, where Hermes has no JIT compiler; see docs/sign-in.md. */
 const SCRYPT_COST = 2 ** 11;
 const SALT_BYTE_COUNT = 16;
 

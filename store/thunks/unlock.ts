@@ -70,7 +70,7 @@ export function unlockWithBiometrics(): AppThunk {
       await sessionStore.updateSession({ biometricFailureCount: 0 });
       return;
     }
-    await sessionStore.updateSession(applyBiometricError(session, result.error));
+    void sessionStore.updateSession(applyBiometricError(session, result.error));
     dispatch(applyLockRules({ isBiometricLockDue: false }));
     if (result.error === USER_FALLBACK_ERROR)
       dispatch(sendSessionEvent({ type: 'password_chosen' }));

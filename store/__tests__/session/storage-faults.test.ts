@@ -15,6 +15,14 @@ async function restartWithRetry({ phone }: SessionScenario) {
   await Promise.all([phone.restartApp(), vi.advanceTimersByTimeAsync(SECOND_MS)]);
 }
 
+function failNextRead({ phone }: SessionScenario, failingKey: string) {
+  const { secureStorage } = phone.services;
+  const { getItem } = secureStorage;
+  const readFailingKey = vi.fn(getItem).mockRejectedValueOnce(new Error('Injected read failure'));
+  secureStorage.getItem = (key) => (key === failingKey ? readFailingKey(key) : getItem(key));
+  return readFailingKey;
+}
+
 // Every test starts offline, with an unsent clock-in.
 beforeEach<{ app: SessionScenario }>(async ({ app }) => {
   await app.setOnline(false);
@@ -38,15 +46,9 @@ describe('a secure storage read', () => {
   test.for([SECURE_KEYS.session, SECURE_KEYS.outboxKey, SECURE_KEYS.cacheKey])(
     'of %s that fails once goes unnoticed',
     async (failingKey, { app }) => {
-      const { secureStorage } = app.phone.services;
-      const { getItem } = secureStorage;
-      secureStorage.getItem = (key) => {
-        if (key !== failingKey) return getItem(key);
-        secureStorage.getItem = getItem;
-        return Promise.reject(new Error('User interaction is not allowed'));
-      };
+      const readFailingKey = failNextRead(app, failingKey);
       await restartWithRetry(app);
-      expect(secureStorage.getItem).toBe(getItem);
+      expect(readFailingKey).toHaveBeenCalledTimes(2);
       expect(app.getSession()).toEqual(UNLOCKED);
       expect(app.phone.getVisit(app.shift.id)?.entry?.status).toBe('open');
     },
@@ -88,9 +90,8 @@ test('corrupt values do not prevent a new sign-in, which delivers the outbox', a
 test('a sign-in that is reported as failed leaves no session', async ({ app }) => {
   await app.phone.dispatch(endSession('requested'));
   await app.setOnline(true);
-  app.phone.services.secureStorage.failReads();
+  failNextRead(app, SECURE_KEYS.outboxKey);
   await expect(app.phone.signIn(app.caregiver)).rejects.toThrow('read failure');
-  app.phone.services.secureStorage.failReads(0);
   await app.restartApp();
   expect(app.getSession()).toEqual(SIGNED_OUT);
 });
@@ -101,6 +102,7 @@ describe('while secure storage cannot be written', () => {
     await app.phone.dispatch(endSession('requested'));
     await app.restartApp();
     expect(app.getSession()).toEqual(SIGNED_OUT);
+    expect(app.listStorageAreas()).not.toContain('cache');
 
     app.phone.services.secureStorage.failWrites(0);
     await app.setOnline(true);
