@@ -1,4 +1,5 @@
 import type { ClockKind, Coordinates } from '@home-care-clock/domain';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { createFakeServices, type FakeServicesOptions } from '@/dev/fakes/fake-services';
 import type { Services } from '@/lib/services';
@@ -54,7 +55,7 @@ function createProcess(services: Services) {
 export function createTestPhone(options: FakeServicesOptions) {
   let services = createFakeServices(options);
   let appProcess = createProcess(services);
-  const dispatch = ((action: never) => appProcess.store.dispatch(action)) as AppDispatch;
+  const dispatch = ((action: UnknownAction) => appProcess.store.dispatch(action)) as AppDispatch;
   const getState = () => appProcess.store.getState();
 
   /** Returns the event that the app confirmed, or null when it confirmed none. */
