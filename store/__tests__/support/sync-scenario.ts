@@ -31,7 +31,7 @@ export async function advanceTimers(durationMs: number) {
 }
 
 /** The in-memory server with one agency, under fake timers at minute 0. */
-export async function startAgency() {
+async function startAgency() {
   vi.useFakeTimers({
     now: Date.parse(toInstant(0)),
     toFake: ['setTimeout', 'clearTimeout', 'Date', 'performance'],
@@ -46,9 +46,15 @@ export async function startAgency() {
   const { caregiver, client, ...users } = await addStaffedAgency(backend);
   const { callRoute } = await signIn(backend, users.coordinator);
 
-  function scheduleShift(startMinute: number, id: string = randomUUID()) {
+  function scheduleShift(startMinute: number) {
     const times = { start: toInstant(startMinute), end: toInstant(startMinute + 120) };
-    const body = { id, clientId: client.id, caregiverId: caregiver.id, tasks: [], ...times };
+    const body = {
+      id: randomUUID(),
+      clientId: client.id,
+      caregiverId: caregiver.id,
+      tasks: [],
+      ...times,
+    };
     return callRoute('createShift', { body });
   }
 
