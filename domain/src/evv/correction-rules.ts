@@ -36,7 +36,7 @@ export function validateCorrectionTimes(
   return {};
 }
 
-/** The first of `otherEntries` that the proposal overlaps where `currentEntry` does not. */
+/** The first of `otherEntries` that the proposal overlaps where a closed `currentEntry` does not. */
 export function findAddedOverlap<Entry extends EntryTimes>(
   { proposedIn, proposedOut }: ProposedTimes,
   currentEntry: EntryTimes | null,
@@ -44,7 +44,9 @@ export function findAddedOverlap<Entry extends EntryTimes>(
 ): Entry | undefined {
   const proposedEntry = { clockInAt: proposedIn, clockOutAt: proposedOut };
   return otherEntries.find((other) => {
-    const existingMs = currentEntry ? calculateSharedMs(proposedEntry, other, currentEntry) : 0;
+    const existingMs = currentEntry?.clockOutAt
+      ? calculateSharedMs(proposedEntry, other, currentEntry)
+      : 0;
     return calculateSharedMs(proposedEntry, other) > existingMs;
   });
 }

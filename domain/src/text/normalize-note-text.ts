@@ -1,6 +1,6 @@
 // A period after one of these does not end a sentence, and none of them is ever capitalized.
 const UNIT_ABBREVIATION = /^(mg|mcg|ml|cc|oz|lbs?|kg|g|tsp|tbsp|hrs?|mins?|etc|vs)\.?[,;:]?$/i;
-const DOTTED_ABBREVIATION = /^(\p{L}\.)+\p{L}\.?[,;:)]*$/u;
+const DOTTED_ABBREVIATION = /^(\p{L}\.)+\p{L}(?!\p{L})/u;
 // A period after one of these does not end a sentence.
 const WORD_ABBREVIATION = /^(dr|mr|mrs|ms|st|ave|apt|appt|approx|pt|temp|tab|\p{L})\.$/iu;
 const ADDRESS = /@|:\/\/|^www\.|\.(com|org|net|gov|edu|info)\b/i;
@@ -20,7 +20,7 @@ function fixSpacing(line: string): string[] {
           ? word
           : word
               .replace(/([,;!?])(?=\p{L})/gu, '$1 ')
-              .replace(/(\p{L}{2}\.)(?=\p{L}{2})/gu, '$1 ')
+              .replace(/(\p{L}{2}\.)(?=\p{L})/gu, '$1 ')
               .split(' '),
       )
   );
@@ -32,8 +32,9 @@ function isLowercaseTerm(word: string): boolean {
 
 function endsSentence(previousWord: string): boolean {
   const word = previousWord.replace(OPENING_PUNCTUATION, '');
+  if (/[!?]["”’)]*$/.test(word)) return true;
   if (word.endsWith('..') || isLowercaseTerm(word) || WORD_ABBREVIATION.test(word)) return false;
-  return /[.!?]["”’)]*$/.test(word);
+  return /\.["”’)]*$/.test(word);
 }
 
 function capitalizeWord(word: string, startsSentence: boolean): string {

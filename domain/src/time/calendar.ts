@@ -16,13 +16,17 @@ export function getLocalTime(instant: Instant, timezone: string): string {
   return toZonedDateTime(instant, timezone).toFormat('HH:mm');
 }
 
-/** The UTC instant of a wall-clock reading. A time skipped by DST moves forward by the gap. */
+/**
+ * The UTC instant of a wall-clock reading. A time that DST skips moves forward by the gap, and
+ * one that it repeats means the first occurrence.
+ */
 export function combineLocalDateTime(
   localDate: string,
   localTime: string,
   timezone: string,
 ): string {
-  return toIsoString(DateTime.fromISO(`${localDate}T${localTime}`, { zone: timezone }).toMillis());
+  const dateTime = DateTime.fromISO(`${localDate}T${localTime}`, { zone: timezone });
+  return toIsoString(Math.min(...dateTime.getPossibleOffsets().map(Number)));
 }
 
 export function addDays(localDate: string, dayCount: number): string {
