@@ -48,7 +48,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     // Dependencies are not parsed: tsc checks the names imported from them.
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/ignore': ['node_modules'], 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
@@ -56,7 +56,6 @@ module.exports = defineConfig([
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [
             { pattern: '@home-care-clock/**', group: 'external' },
-            { pattern: '@/**', group: 'internal' },
           ],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',

@@ -5,6 +5,8 @@ export const RADII = { sm: 6, md: 10, lg: 14 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
 export const CLOCK_BUTTON_HEIGHT = 72;
+/** Areas that do not scroll grow only this much with large text, so that content keeps its room. */
+export const FIXED_AREA_MAX_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.7;
 export const FADE_DURATION_MS = 160;
 export const SCRIM_COLOR = 'rgba(10, 14, 20, 0.6)';

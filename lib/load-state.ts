@@ -3,6 +3,11 @@ export type LoadState =
   | { status: 'ready' | 'loading' }
   | { status: 'failed'; title: string; message: string; retryLoad: () => void };
 
+export interface LoadedData<Data> {
+  data: Data | undefined;
+  loadState: LoadState;
+}
+
 /** A list that is read from the server page by page. */
 export interface RemoteList<Item> {
   items: Item[];

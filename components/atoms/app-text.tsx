@@ -1,9 +1,10 @@
 import type { ColorPalette } from '@home-care-clock/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TEXT_STYLES, type TextVariant } from '@/constants/theme';
 import { usePalette } from '@/contexts/color-scheme-context';
+import { MaxFontScaleContext } from '@/contexts/font-scale-context';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,6 +22,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...textProps}
       style={[
         styles.text,

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.md,
   },
-  list: { paddingVertical: SPACING.xs },
+  list: { gap: 0, paddingVertical: SPACING.xs },
 });

@@ -83,9 +83,9 @@ const styles = StyleSheet.create({
   group: { flexWrap: 'wrap' },
   choice: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '26%',
     maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.md,
   },

@@ -1,3 +1,4 @@
+import { COLOR_PALETTES } from '@home-care-clock/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
@@ -5,8 +6,10 @@ import { AppText } from '@/components/atoms/app-text';
 import { Icon, type IconName } from '@/components/atoms/icon';
 import { Row } from '@/components/atoms/layout';
 import { Touchable } from '@/components/atoms/touchable';
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { usePalette } from '@/contexts/color-scheme-context';
+
+const THUMB_COLOR = COLOR_PALETTES.light.surface;
 
 interface RowContentProps {
   label: string;
@@ -61,7 +64,7 @@ export interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   // React Native Web takes the thumb color of the on state as a separate prop.
-  const thumbColors = { thumbColor: palette.surface, activeThumbColor: palette.surface };
+  const thumbColors = { thumbColor: THUMB_COLOR, activeThumbColor: THUMB_COLOR };
   return (
     <Row gap="md">
       <Touchable
@@ -69,7 +72,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
-        style={styles.text}
+        style={styles.target}
       >
         <Row gap="md">
           <RowContent {...content} />
@@ -87,4 +90,8 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_SIZE }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1, paddingVertical: SPACING.sm },
+  target: { flex: 1 },
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/atoms/app-text';
@@ -8,6 +8,7 @@ import { TONE_COLORS } from '@/components/atoms/tone-colors';
 import { Touchable } from '@/components/atoms/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { usePalette } from '@/contexts/color-scheme-context';
+import { PrivacyContext } from '@/contexts/privacy-context';
 import type { Tone } from '@/lib/wording/status-label';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -44,10 +45,11 @@ export function Notice({
   const { content: color, container } = TONE_COLORS[tone];
   const style = [styles.notice, { backgroundColor: palette[container] }];
 
+  const { isLocked } = use(PrivacyContext);
   useEffect(() => {
-    if (isAnnounced)
+    if (isAnnounced && !isLocked)
       AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
-  }, [isAnnounced, message, detail]);
+  }, [isAnnounced, isLocked, message, detail]);
 
   const content = (
     <>

@@ -22,6 +22,7 @@ export interface RecordCardProps {
 
 export function RecordCard({ record, subject, onOpen }: RecordCardProps): ReactElement {
   const { title, details, text } = describeRecord(record, useTimezone());
+  const [timeText, ...otherDetails] = details;
   return (
     <Card onPress={onOpen && (() => onOpen(record.payload.id))}>
       <Row isSpread>
@@ -30,8 +31,13 @@ export function RecordCard({ record, subject, onOpen }: RecordCardProps): ReactE
       </Row>
       {subject !== undefined && <AppText variant="bodyStrong">{subject}</AppText>}
       <AppText variant="numeric" color="textMuted">
-        {details.join(' · ')}
+        {timeText}
       </AppText>
+      {otherDetails.length > 0 && (
+        <AppText variant="numeric" color="textMuted">
+          {otherDetails.join(' · ')}
+        </AppText>
+      )}
       {text ? (
         <AppText numberOfLines={onOpen && 3} selectable={!onOpen}>
           {text}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/atoms/app-text';
 import { IconButton } from '@/components/atoms/icon-button';
 import { Column, Row } from '@/components/atoms/layout';
-import { SPACING } from '@/constants/theme';
+import { FIXED_AREA_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/contexts/font-scale-context';
 
 export interface TitleBarProps {
   title: string;
@@ -38,10 +39,12 @@ export function TitleBar({ title, overline, onBack, action }: TitleBarProps): Re
     <Row gap="xs" style={styles.compact}>
       <IconButton icon="chevron-left" label="Back" onPress={onBack} />
       <View style={styles.titles}>
-        <AppText variant="title" role="heading" numberOfLines={2}>
-          {title}
-        </AppText>
-        {overlineText}
+        <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+          <AppText variant="title" role="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          {overlineText}
+        </MaxFontScaleContext>
       </View>
       {action}
     </Row>

@@ -1,12 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { useApi } from '@/hooks/remote/use-api';
-import { type RemoteData, useRemoteData } from '@/hooks/remote/use-remote-data';
+import { useRemoteData } from '@/hooks/remote/use-remote-data';
 import { type RemoteWrite, useRemoteWrite } from '@/hooks/remote/use-remote-write';
 import { fetchVisitRecords } from '@/lib/api/fetch-visit-records';
+import type { LoadedData } from '@/lib/load-state';
 import { convertServerRecords, type SubmittedRecord } from '@/lib/records/submitted-record';
 import { buildVisit, type Visit } from '@/lib/visits/visit';
 
-/** Any caregiver's visit, from the server. */
-export function useAgencyVisit(id: string): RemoteData<Visit> {
+/** The visit that the route's `id` names, whoever its caregiver is, from the server. */
+export function useAgencyVisit(): LoadedData<Visit> {
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { sendRequest } = useApi();
   return useRemoteData(['agencyVisit', id], async () => {
     const shift = await sendRequest('getShift', { params: { id } });
@@ -15,7 +19,7 @@ export function useAgencyVisit(id: string): RemoteData<Visit> {
 }
 
 /** The corrections, notes and incidents of any caregiver's visit. */
-export function useAgencyVisitRecords(shiftId: string): RemoteData<SubmittedRecord[]> {
+export function useAgencyVisitRecords(shiftId: string): LoadedData<SubmittedRecord[]> {
   const { sendRequest } = useApi();
   return useRemoteData(['agencyVisitRecords', shiftId], () =>
     fetchVisitRecords(sendRequest, { shiftId }).then(convertServerRecords),

@@ -4,9 +4,9 @@ import { useApi } from '@/hooks/remote/use-api';
 import { useStoreSelector } from '@/hooks/use-store';
 import { getDraftKey } from '@/lib/drafts/draft';
 import {
+  buildCorrectionInput,
   type CorrectionFormValues,
   getCorrectionDefaults,
-  parseCorrectionForm,
   validateCorrectionForm,
 } from '@/lib/forms/correction-form';
 import type { DraftForm } from '@/lib/forms/form';
@@ -43,7 +43,8 @@ function getRejectedValues(record: OutboxRecord | undefined): Partial<Correction
 /** The caregiver's own request. It works offline. */
 export function useCorrectionForm(visit: Visit): DraftForm<CorrectionFormValues> {
   const { clock } = useServices();
-  const options = getSharedOptions(visit, useStoreSelector(selectVisits), clock);
+  const allVisits = useStoreSelector(selectVisits);
+  const options = getSharedOptions(visit, allVisits, clock);
   const rejectedValues = getRejectedValues(useRejectedRecord());
   return useRecordForm({
     ...options,
@@ -52,7 +53,12 @@ export function useCorrectionForm(visit: Visit): DraftForm<CorrectionFormValues>
     buildBatch: (values, id) => [
       {
         type: 'correction',
-        payload: parseCorrectionForm(values, visit, id, clock.getCurrentTime()),
+        payload: buildCorrectionInput(values, {
+          visit,
+          allVisits,
+          id,
+          now: clock.getCurrentTime(),
+        }),
       },
     ],
   });
@@ -67,7 +73,12 @@ export function useCoordinatorCorrectionForm(visit: Visit): DraftForm<Correction
     draftKey: getDraftKey('correction', visit.shift.id),
     async submitValues(values, id) {
       await sendRequest('createCorrection', {
-        body: parseCorrectionForm(values, visit, id, clock.getCurrentTime()),
+        body: buildCorrectionInput(values, {
+          visit,
+          allVisits: [],
+          id,
+          now: clock.getCurrentTime(),
+        }),
       });
       reloadData();
       goBack();

@@ -67,8 +67,8 @@ export function useShiftForm(
     async submitValues(values, recordId) {
       const { id } = await saveShift(values, recordId).catch(explainOverlap);
       reloadData();
-      if (id === shift?.id) goBack();
-      else router.replace({ pathname: '/shift/[id]', params: { id } });
+      if (shift) goBack();
+      if (id !== shift?.id) router.replace({ pathname: '/shift/[id]', params: { id } });
     },
   });
 }

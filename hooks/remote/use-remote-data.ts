@@ -2,7 +2,7 @@ import { describeError, MINUTE_MS, type Page } from '@home-care-clock/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { LoadState, RemoteList } from '@/lib/load-state';
+import type { LoadedData, LoadState, RemoteList } from '@/lib/load-state';
 
 interface QueryState {
   data: unknown;
@@ -27,15 +27,10 @@ function useRefreshOptions(): { enabled: boolean; refetchInterval: number } {
   return { enabled: useIsFocused(), refetchInterval: MINUTE_MS };
 }
 
-export interface RemoteData<Data> {
-  data: Data | undefined;
-  loadState: LoadState;
-}
-
 export function useRemoteData<Data>(
   queryKey: QueryKey,
   fetchData: () => Promise<Data>,
-): RemoteData<Data> {
+): LoadedData<Data> {
   const query = useQuery({ queryKey, queryFn: fetchData, ...useRefreshOptions() });
   return { data: query.data, loadState: getLoadState(query) };
 }

@@ -1,9 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { useTimezone } from '@/contexts/profile-context';
 import type { VisitFormType } from '@/hooks/navigation';
 import { useMissingDownload } from '@/hooks/sync/use-missing-download';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/use-store';
 import { getDraftKey } from '@/lib/drafts/draft';
-import type { LoadState } from '@/lib/load-state';
+import type { LoadedData } from '@/lib/load-state';
 import type { SubmittedRecord } from '@/lib/records/submitted-record';
 import {
   type CorrectionState,
@@ -15,8 +17,9 @@ import { selectSubmittedRecords } from '@/store/selectors/records';
 import { selectVisit } from '@/store/selectors/visits';
 import { downloadVisit } from '@/store/thunks/sync';
 
-/** One of the user's own visits, from the cache. */
-export function useVisit(shiftId: string): { visit: Visit | undefined; loadState: LoadState } {
+/** The user's own visit that the route's `id` names, from the cache. */
+export function useRouteVisit(): LoadedData<Visit> {
+  const { id: shiftId } = useLocalSearchParams<{ id: string }>();
   const dispatch = useStoreDispatch();
   const visit = useStoreSelector((state) => selectVisit(state, shiftId));
   const loadState = useMissingDownload({
@@ -25,7 +28,7 @@ export function useVisit(shiftId: string): { visit: Visit | undefined; loadState
     downloadData: () => dispatch(downloadVisit(shiftId)),
     subjectName: 'visit',
   });
-  return { visit, loadState };
+  return { data: visit, loadState };
 }
 
 export interface VisitRecords extends CorrectionState {

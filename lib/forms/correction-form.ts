@@ -1,7 +1,10 @@
 import {
   type CorrectionInput,
   createCorrectionSchema,
+  type EntryTimes,
   findAddedOverlap,
+  isWithinRange,
+  MINUTE_MS,
   type ProposedTimes,
   toIsoString,
   validateCorrectionTimes,
@@ -28,52 +31,62 @@ export function getCorrectionDefaults(
   };
 }
 
-function buildInput(
+export interface CorrectionFormContext {
+  visit: Visit;
+  /** The caregiver's visits that the phone knows. The server checks against the rest. */
+  allVisits: readonly Visit[];
+  id: string;
+  now: number;
+}
+
+function listOtherEntries({
+  visit,
+  allVisits,
+}: CorrectionFormContext): (EntryTimes & { clientName: string })[] {
+  return allVisits.flatMap(({ entry, shift }) =>
+    entry && shift.id !== visit.shift.id ? { ...entry, clientName: shift.client.name } : [],
+  );
+}
+
+function getProposedTimes(
+  { proposedIn, proposedOut, isVoid }: CorrectionFormValues,
+  context: CorrectionFormContext,
+): ProposedTimes {
+  if (isVoid) {
+    const voidTime = toIsoString(Math.min(context.now, Date.parse(proposedIn)));
+    return { proposedIn: voidTime, proposedOut: voidTime };
+  }
+  // The form has no seconds, so the minute in which another visit ended means its exact end.
+  const minute = { from: proposedIn, to: toIsoString(Date.parse(proposedIn) + MINUTE_MS) };
+  const adjacentEntry = listOtherEntries(context).find(
+    ({ clockOutAt }) => clockOutAt && isWithinRange(clockOutAt, minute),
+  );
+  return { proposedIn: adjacentEntry?.clockOutAt ?? proposedIn, proposedOut };
+}
+
+export function buildCorrectionInput(
   values: CorrectionFormValues,
-  visit: Visit,
-  id: string,
-  now: number,
+  context: CorrectionFormContext,
 ): CorrectionInput {
-  const voidTime = toIsoString(Math.min(now, Date.parse(values.proposedIn)));
-  const times = values.isVoid ? { proposedIn: voidTime, proposedOut: voidTime } : values;
   return {
-    id,
-    shiftId: visit.shift.id,
-    proposedIn: times.proposedIn,
-    proposedOut: times.proposedOut,
-    reason: values.reason,
+    id: context.id,
+    shiftId: context.visit.shift.id,
+    reason: values.reason.trim(),
+    ...getProposedTimes(values, context),
   };
 }
 
-export function parseCorrectionForm(
-  values: CorrectionFormValues,
-  visit: Visit,
-  id: string,
-  now: number,
-): CorrectionInput {
-  return createCorrectionSchema.parse(buildInput(values, visit, id, now));
-}
-
-/** `allVisits` are the caregiver's visits that the phone knows; the server checks the rest. */
 export function validateCorrectionForm(
   values: CorrectionFormValues,
-  {
-    visit,
-    allVisits,
-    id,
-    now,
-  }: { visit: Visit; allVisits: readonly Visit[]; id: string; now: number },
+  context: CorrectionFormContext,
 ): FieldErrors<CorrectionFormValues> {
-  const input = buildInput(values, visit, id, now);
-  const otherEntries = allVisits.flatMap(({ entry, shift }) =>
-    entry && shift.id !== visit.shift.id ? { ...entry, clientName: shift.client.name } : [],
-  );
-  const overlappingEntry = findAddedOverlap(input, visit.entry, otherEntries);
+  const input = buildCorrectionInput(values, context);
+  const overlappingEntry = findAddedOverlap(input, context.visit.entry, listOtherEntries(context));
   return {
     ...(overlappingEntry && {
       proposedOut: `These times overlap your visit with ${overlappingEntry.clientName}.`,
     }),
-    ...validateCorrectionTimes(input, now),
+    ...validateCorrectionTimes(input, context.now),
     ...validateFields(createCorrectionSchema, input),
   };
 }

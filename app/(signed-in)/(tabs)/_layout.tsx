@@ -1,4 +1,4 @@
-import { hasRole } from '@home-care-clock/domain';
+import { formatCount, hasRole } from '@home-care-clock/domain';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,8 @@ export default function TabsLayout(): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: TEXT_STYLES.tab,
         tabBarBadgeStyle: {
+          end: -SPACING.sm,
+          fontSize: TEXT_STYLES.tab.fontSize,
           backgroundColor: palette.info,
           color: palette.onPrimary,
           fontFamily: FONT_FAMILIES.semiBold,
@@ -74,7 +76,7 @@ export default function TabsLayout(): ReactElement {
           ...getTabOptions('Inbox', 'bell'),
           ...(unreadCount > 0 && {
             tabBarBadge: unreadCount,
-            tabBarAccessibilityLabel: `Inbox, ${unreadCount} unread`,
+            tabBarAccessibilityLabel: `${formatCount(unreadCount, 'inbox message')} unread`,
           }),
         }}
       />

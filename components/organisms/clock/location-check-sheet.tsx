@@ -4,15 +4,20 @@ import {
   formatTime,
   MAX_COMMENT_LENGTH,
 } from '@home-care-clock/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/button';
+import { Column } from '@/components/atoms/layout';
 import { BottomSheet } from '@/components/molecules/bottom-sheet';
 import { FactList } from '@/components/molecules/fact-list';
 import { TextField } from '@/components/molecules/text-field';
 import { useTimezone } from '@/contexts/profile-context';
 import type { LocationProblem } from '@/lib/clock/clock-action';
 import { describeLocationProblem } from '@/lib/wording/location-problem-wording';
+
+/** The buttons appear where the clock button was, so a repeated tap on it must not answer. */
+const INPUT_DELAY_MS = 1000;
 
 export interface LocationCheckSheetProps {
   problem: LocationProblem;
@@ -34,6 +39,12 @@ export function LocationCheckSheet({
   const timezone = useTimezone();
   const { title, message, hasSettingsLink } = describeLocationProblem(problem, event, clientName);
   const { kind, distanceM, accuracyM, geofenceMeters } = event;
+  const [acceptsInput, setAcceptsInput] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <BottomSheet
       overline="Location check"
@@ -60,16 +71,20 @@ export function LocationCheckSheet({
         onChange={handlers.onCommentChange}
         maxLength={MAX_COMMENT_LENGTH}
       />
-      <Button
-        label={`Clock ${kind} ${event.lat === null ? 'without location' : 'anyway'}`}
-        onPress={handlers.onSave}
-      />
-      {hasSettingsLink ? (
-        <Button label="Open Settings" variant="secondary" onPress={handlers.onOpenSettings} />
-      ) : (
-        <Button label="Check location again" variant="secondary" onPress={handlers.onRecheck} />
-      )}
-      <Button label="Cancel" variant="plain" onPress={handlers.onCancel} />
+      <Column style={!acceptsInput && styles.inert}>
+        <Button
+          label={`Clock ${kind} ${event.lat === null ? 'without location' : 'anyway'}`}
+          onPress={handlers.onSave}
+        />
+        {hasSettingsLink ? (
+          <Button label="Open Settings" variant="secondary" onPress={handlers.onOpenSettings} />
+        ) : (
+          <Button label="Check location again" variant="secondary" onPress={handlers.onRecheck} />
+        )}
+        <Button label="Cancel" variant="plain" onPress={handlers.onCancel} />
+      </Column>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

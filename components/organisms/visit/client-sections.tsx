@@ -26,11 +26,17 @@ export function ClientSections({
 }: ClientSectionsProps): ReactElement | null {
   if (!hasClientDetails(client)) return null;
 
-  const renderContact = (label: string, contact: string): ReactElement | null => {
+  const renderContact = (contact: string, description?: string): ReactElement | null => {
     const phoneNumber = findPhoneNumber(contact);
     const onPress = phoneNumber === null ? undefined : () => dialNumber(phoneNumber);
     return contact === '' ? null : (
-      <ListRow icon="phone" label={label} onPress={onPress} accessibilityHint="Calls this number" />
+      <ListRow
+        icon="phone"
+        label={contact}
+        description={description}
+        onPress={onPress}
+        accessibilityHint="Calls this number"
+      />
     );
   };
   return (
@@ -43,8 +49,8 @@ export function ClientSections({
             onPress={() => openMaps(client.address)}
             accessibilityHint="Opens your maps app"
           />
-          {renderContact(client.phone, client.phone)}
-          {renderContact(`Emergency: ${client.emergencyContact}`, client.emergencyContact)}
+          {renderContact(client.phone)}
+          {renderContact(client.emergencyContact, 'Emergency contact')}
         </Card>
         <ErrorNotice message={linkError} />
       </Section>

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/atoms/app-text';
 import { Card } from '@/components/atoms/card';
+import { Icon } from '@/components/atoms/icon';
 import { Column, Row } from '@/components/atoms/layout';
 import { StatusChip } from '@/components/atoms/status-chip';
 import { Touchable } from '@/components/atoms/touchable';
@@ -81,7 +82,10 @@ export function TimesheetCard({
         <StatusChip {...getRowStatus(visit, row)} />
         {row.canRequestCorrection && (
           <Touchable onPress={() => onRequestCorrection(visit.shift.id)}>
-            <AppText variant="bodyStrong">Request correction</AppText>
+            <Row gap="xs">
+              <Icon name="edit-2" size={14} />
+              <AppText variant="bodyStrong">Request correction</AppText>
+            </Row>
           </Touchable>
         )}
       </Row>

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/molecules/notice';
 import { CorrectionFields } from '@/components/organisms/forms/correction-fields';
 import { Screen } from '@/components/organisms/screen';
-import { useCurrentVisit } from '@/contexts/visit-context';
+import { VisitLoader, type VisitScreenProps } from '@/components/organisms/visit/visit-loader';
+import { useAgencyVisit } from '@/hooks/coordinator/use-agency-visit';
 import { useCoordinatorCorrectionForm } from '@/hooks/forms/use-correction-form';
 import { goBack } from '@/hooks/navigation';
 
-export default function FileCorrectionRoute(): ReactElement {
-  const visit = useCurrentVisit();
+function FileCorrectionScreen({ visit }: VisitScreenProps): ReactElement {
   const form = useCoordinatorCorrectionForm(visit);
   return (
     <Screen
@@ -20,4 +20,8 @@ export default function FileCorrectionRoute(): ReactElement {
       <CorrectionFields visit={visit} form={form} voidLabel="The visit wasn’t worked" />
     </Screen>
   );
+}
+
+export default function FileCorrectionRoute(): ReactElement {
+  return <VisitLoader {...useAgencyVisit()} screen={FileCorrectionScreen} onBack={goBack} />;
 }

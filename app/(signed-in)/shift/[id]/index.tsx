@@ -16,9 +16,13 @@ import { Section } from '@/components/molecules/section';
 import { Screen } from '@/components/organisms/screen';
 import { ClientSections } from '@/components/organisms/visit/client-sections';
 import { ClockEventList } from '@/components/organisms/visit/clock-event-list';
+import { VisitLoader, type VisitScreenProps } from '@/components/organisms/visit/visit-loader';
 import { useProfile } from '@/contexts/profile-context';
-import { useCurrentVisit } from '@/contexts/visit-context';
-import { useAgencyVisitRecords, useShiftCancellation } from '@/hooks/coordinator/use-agency-visit';
+import {
+  useAgencyVisit,
+  useAgencyVisitRecords,
+  useShiftCancellation,
+} from '@/hooks/coordinator/use-agency-visit';
 import { goBack } from '@/hooks/navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSystemLinks } from '@/hooks/use-system-links';
@@ -37,8 +41,7 @@ function RecordItem({ record }: { record: SubmittedRecord }): ReactElement {
   );
 }
 
-export default function ShiftRoute(): ReactElement {
-  const visit = useCurrentVisit();
+function ShiftScreen({ visit }: VisitScreenProps): ReactElement {
   const { shift, entry, clockEvents } = visit;
   const { agency } = useProfile();
   const now = useCurrentTime();
@@ -117,4 +120,8 @@ export default function ShiftRoute(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export default function ShiftRoute(): ReactElement {
+  return <VisitLoader {...useAgencyVisit()} screen={ShiftScreen} onBack={goBack} />;
 }

@@ -10,15 +10,15 @@ import { FormActions } from '@/components/molecules/form-actions';
 import { PhotoGrid } from '@/components/molecules/photo-grid';
 import { TextField } from '@/components/molecules/text-field';
 import { Screen } from '@/components/organisms/screen';
-import { useCurrentVisit } from '@/contexts/visit-context';
+import { VisitLoader, type VisitScreenProps } from '@/components/organisms/visit/visit-loader';
 import { useIncidentForm } from '@/hooks/forms/use-incident-form';
 import { usePhotoAttachments } from '@/hooks/forms/use-photo-attachments';
 import { goBack } from '@/hooks/navigation';
 import { usePhotos } from '@/hooks/visits/use-photos';
+import { useRouteVisit } from '@/hooks/visits/use-visit';
 import { INCIDENT_TYPE_LABELS, SEVERITY_LABELS } from '@/lib/wording/record-wording';
 
-export default function IncidentRoute(): ReactElement {
-  const { shift } = useCurrentVisit();
+function IncidentScreen({ visit: { shift } }: VisitScreenProps): ReactElement {
   const form = useIncidentForm(shift);
   const attachments = usePhotoAttachments(form.getField('photoIds'));
   const photos = usePhotos(null, form.values.photoIds);
@@ -68,4 +68,8 @@ export default function IncidentRoute(): ReactElement {
       />
     </Screen>
   );
+}
+
+export default function IncidentRoute(): ReactElement {
+  return <VisitLoader {...useRouteVisit()} screen={IncidentScreen} onBack={goBack} />;
 }

@@ -11,14 +11,14 @@ import { ClockDock } from '@/components/organisms/clock/clock-dock';
 import { Screen } from '@/components/organisms/screen';
 import { ClientSections } from '@/components/organisms/visit/client-sections';
 import { ClockEventList } from '@/components/organisms/visit/clock-event-list';
+import { VisitLoader, type VisitScreenProps } from '@/components/organisms/visit/visit-loader';
 import { useTimezone } from '@/contexts/profile-context';
-import { useCurrentVisit } from '@/contexts/visit-context';
 import { goBack, openRecord, openVisitForm } from '@/hooks/navigation';
 import { useSyncNow } from '@/hooks/sync/use-sync-status';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSystemLinks } from '@/hooks/use-system-links';
 import { useClockAction } from '@/hooks/visits/use-clock-action';
-import { useVisitRecords } from '@/hooks/visits/use-visit';
+import { useRouteVisit, useVisitRecords } from '@/hooks/visits/use-visit';
 import { getVisitStatus } from '@/lib/visits/visit';
 import { RECORD_TYPE_NAMES } from '@/lib/wording/record-wording';
 
@@ -28,8 +28,7 @@ const RECORD_FORMS = [
   { formType: 'trip', icon: 'truck', label: 'Trip' },
 ] as const;
 
-export default function VisitRoute(): ReactElement {
-  const visit = useCurrentVisit();
+function VisitScreen({ visit }: VisitScreenProps): ReactElement {
   const { shift } = visit;
   const timezone = useTimezone();
   const now = useCurrentTime(SECOND_MS);
@@ -107,4 +106,8 @@ export default function VisitRoute(): ReactElement {
       </Section>
     </Screen>
   );
+}
+
+export default function VisitRoute(): ReactElement {
+  return <VisitLoader {...useRouteVisit()} screen={VisitScreen} onBack={goBack} />;
 }

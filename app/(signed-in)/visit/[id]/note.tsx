@@ -8,12 +8,12 @@ import { FormActions } from '@/components/molecules/form-actions';
 import { Notice } from '@/components/molecules/notice';
 import { TextField } from '@/components/molecules/text-field';
 import { Screen } from '@/components/organisms/screen';
-import { useCurrentVisit } from '@/contexts/visit-context';
+import { VisitLoader, type VisitScreenProps } from '@/components/organisms/visit/visit-loader';
 import { useNoteForm } from '@/hooks/forms/use-note-form';
 import { goBack } from '@/hooks/navigation';
+import { useRouteVisit } from '@/hooks/visits/use-visit';
 
-export default function NoteRoute(): ReactElement {
-  const { shift } = useCurrentVisit();
+function NoteScreen({ visit: { shift } }: VisitScreenProps): ReactElement {
   const { form, dictation, tidyText, undoTidy } = useNoteForm(shift.id);
   const { availability, status } = dictation;
   const lengthText = `${countCharacters(form.values.text).toLocaleString('en-US')} of ${MAX_NOTE_LENGTH.toLocaleString('en-US')} characters`;
@@ -77,4 +77,8 @@ export default function NoteRoute(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export default function NoteRoute(): ReactElement {
+  return <VisitLoader {...useRouteVisit()} screen={NoteScreen} onBack={goBack} />;
 }

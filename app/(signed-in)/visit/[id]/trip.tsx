@@ -5,16 +5,16 @@ import { DateTimeField } from '@/components/molecules/date-time-field';
 import { FormActions } from '@/components/molecules/form-actions';
 import { TextField } from '@/components/molecules/text-field';
 import { Screen } from '@/components/organisms/screen';
-import { useCurrentVisit } from '@/contexts/visit-context';
+import { VisitLoader, type VisitScreenProps } from '@/components/organisms/visit/visit-loader';
 import { useTripForm } from '@/hooks/forms/use-trip-form';
 import { goBack } from '@/hooks/navigation';
+import { useRouteVisit } from '@/hooks/visits/use-visit';
 import { getTripMiles } from '@/lib/forms/trip-form';
 import { TRIP_PURPOSE_LABELS } from '@/lib/wording/record-wording';
 
 const DISTANCE_CHOICES = listChoices({ miles: 'Miles', odometer: 'Odometer' });
 
-export default function TripRoute(): ReactElement {
-  const { shift } = useCurrentVisit();
+function TripScreen({ visit: { shift } }: VisitScreenProps): ReactElement {
   const form = useTripForm(shift);
   const miles = getTripMiles(form.values);
   const hint = miles === null ? undefined : `This trip is ${miles} mi.`;
@@ -61,4 +61,8 @@ export default function TripRoute(): ReactElement {
       <FormActions form={form} submitLabel="Save trip" />
     </Screen>
   );
+}
+
+export default function TripRoute(): ReactElement {
+  return <VisitLoader {...useRouteVisit()} screen={TripScreen} onBack={goBack} />;
 }
