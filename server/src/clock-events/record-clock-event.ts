@@ -12,7 +12,7 @@ import { buildTimeclockStateJson, type TimeclockState } from './timeclock-state'
 import { buildWriteValues, planEntryStates, WRITE_CLOCK_EVENTS } from './timeclock-write';
 import { isPrimaryKeyViolation } from '../database/database-errors';
 import { createIdConflictError, type CreateResult } from '../database/idempotent-create';
-import { prepareStatement } from '../database/prepared-statement';
+import { prepareStatement, runPipeline } from '../database/prepared-statement';
 import { requireRecord } from '../http/api-errors';
 import type { PublicContext } from '../http/request-context';
 import { LOCK_CAREGIVER } from '../shifts/caregiver-lock';
@@ -58,14 +58,13 @@ function buildResult(
   return { clockEvent, timeEntry: deferred ? null : timeEntry, shiftStatus };
 }
 
-/** Each `Promise.all` is one round trip on the pipelined connection. */
 async function runTransaction(
   client: pg.PoolClient,
   sender: ClockEventSender,
   input: ClockEventInput,
   now: number,
 ): Promise<CreateResult<ClockEventResult>> {
-  const [, , [row]] = await Promise.all([
+  const [, , [row]] = await runPipeline(client, () => [
     client.query('begin'),
     LOCK_CAREGIVER.execute(client, [sender.userId]),
     READ_CLOCK_CONTEXT.execute(client, [input.id, input.shiftId, input.deviceTime]),
@@ -84,7 +83,10 @@ async function runTransaction(
   const event = receiveClockEvent(input, { ...state, ...reference, ...sender }, now);
   const entries = planEntryStates(state, [event]);
   const values = buildWriteValues(state.shift.agencyId, [event], entries, now);
-  await Promise.all([WRITE_CLOCK_EVENTS.execute(client, values), client.query('commit')]);
+  await runPipeline(client, () => [
+    WRITE_CLOCK_EVENTS.execute(client, values),
+    client.query('commit'),
+  ]);
   const record = buildResult(event, { shift: state.shift, entry: entries[0] ?? null });
   return { record, created: true };
 }

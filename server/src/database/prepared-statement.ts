@@ -22,3 +22,17 @@ export function prepareStatement<Values extends unknown[], Row extends pg.QueryR
       (await connection.query<Row>({ name, text, values })).rows,
   };
 }
+
+/** Awaits the queries that `startQueries` starts: one socket write and one round trip for all. */
+export function runPipeline<Queries extends Promise<unknown>[] | []>(
+  client: pg.PoolClient,
+  startQueries: () => Queries,
+): Promise<{ -readonly [Index in keyof Queries]: Awaited<Queries[Index]> }> {
+  const { stream } = client.connection;
+  stream.cork();
+  try {
+    return Promise.all(startQueries());
+  } finally {
+    stream.uncork();
+  }
+}
