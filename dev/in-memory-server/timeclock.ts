@@ -1,11 +1,11 @@
 import {
+  clearMissedStatus,
   type ClockEvent,
   compareClockEvents,
   deriveShiftStatus,
   isPastMissedDeadline,
   type PlannedTimeEntry,
   planTimeEntries,
-  type ShiftStatus,
 } from '@home-care-clock/domain';
 
 import type { PublicContext } from './handler-types';
@@ -28,10 +28,6 @@ export function getRuleContext(state: ServerState, shift: StoredShift): RuleCont
     shiftEvents: shift.clockEvents,
     otherEntries: otherShifts.flatMap(({ entry }) => entry ?? []),
   };
-}
-
-export function clearMissedStatus(status: ShiftStatus): ShiftStatus {
-  return status === 'missed' ? 'scheduled' : status;
 }
 
 /** Stores `events` with the time entries and shift statuses that they imply. */

@@ -1,6 +1,7 @@
 import {
   ApiError,
   canCancelShift,
+  clearMissedStatus,
   overlapsRange,
   type RouteRequest,
   shiftTimesSchema,
@@ -19,7 +20,6 @@ import {
   notifyCaregiver,
   toShiftDetail,
 } from '../shift-records';
-import { clearMissedStatus } from '../timeclock';
 import { parseInput, rejectFields } from '../validation';
 
 function assertChangeable(

@@ -77,3 +77,8 @@ export function deriveShiftStatus(
   if (currentStatus === 'cancelled' || entry === null) return currentStatus;
   return entry.status === 'open' ? 'in_progress' : 'completed';
 }
+
+/** The status of a shift that has been moved, or has received a deferred clock-in. */
+export function clearMissedStatus(status: ShiftStatus): ShiftStatus {
+  return status === 'missed' ? 'scheduled' : status;
+}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  clearMissedStatus,
   type ClockEvent,
   deriveShiftStatus,
   needsReview,
@@ -12,7 +13,6 @@ import { CompiledQuery, sql } from 'kysely';
 import type { EntryState, TimeclockState } from './timeclock-state';
 import { prepareStatement } from '../database/prepared-statement';
 import type { Database } from '../database/tables';
-import { clearMissedStatus } from '../shifts/missed-shifts';
 import { getNextUpdatedAt } from '../shifts/sql-fragments';
 
 type WriteValues = [agencyId: string, eventsJson: string, entriesJson: string, now: string];

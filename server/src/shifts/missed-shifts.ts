@@ -1,13 +1,8 @@
-import { MISSED_SHIFT_DELAY_MS, type ShiftStatus, toIsoString } from '@home-care-clock/domain';
+import { MISSED_SHIFT_DELAY_MS, toIsoString } from '@home-care-clock/domain';
 import { sql } from 'kysely';
 
 import { getNextUpdatedAt } from './sql-fragments';
 import type { Database } from '../database/tables';
-
-/** The status of a shift that has been moved, or has received a deferred clock-in. */
-export function clearMissedStatus(status: ShiftStatus): ShiftStatus {
-  return status === 'missed' ? 'scheduled' : status;
-}
 
 /**
  * Marks every overdue shift that has no clock-in. Safe on several instances at once: a caregiver

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
   canCancelShift,
+  clearMissedStatus,
   type RouteRequest,
   type Shift,
   type ShiftDetail,
@@ -12,7 +13,6 @@ import {
 } from '@home-care-clock/domain';
 
 import { lockCaregivers } from './caregiver-lock';
-import { clearMissedStatus } from './missed-shifts';
 import {
   applyShiftChanges,
   findOverlappingShiftId,

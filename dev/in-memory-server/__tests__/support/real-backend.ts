@@ -1,3 +1,6 @@
+import { userSchema } from '@home-care-clock/domain';
+import { getAdapter, type InternalAxiosRequestConfig } from 'axios';
+
 import {
   createTestAgency,
   createTestClient,
@@ -6,8 +9,6 @@ import {
 } from '@/server/src/__tests__/support/builders';
 import { startTestServer } from '@/server/src/__tests__/support/test-server';
 import { markMissedShifts } from '@/server/src/shifts/missed-shifts';
-import { userSchema } from '@home-care-clock/domain';
-import { getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import type { StartBackend } from './test-backend';
 import { createFaultInjector } from '../../fault-injection';
