@@ -56,7 +56,9 @@ export function createDatabaseIfMissing(databaseName: string): Promise<void> {
       databaseName,
     ]);
     if (existing.rowCount === 0) {
-      await client.query(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
+      await client.query(
+        `CREATE DATABASE ${escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`,
+      );
     }
   });
 }
