@@ -47,7 +47,7 @@ export function TextField({
             styles.input,
             { borderColor: error === undefined ? appearance.backgroundColor : palette.danger },
             isMultiline && [styles.multiline, { minHeight: (lineCount + 1) * LINE_HEIGHT }],
-            accessory !== undefined && styles.withAccessory,
+            accessory !== undefined && { paddingRight: MIN_TOUCH_SIZE },
           ]}
         />
         {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
@@ -59,6 +59,5 @@ export function TextField({
 const styles = StyleSheet.create({
   input: { borderWidth: 1 },
   multiline: { paddingVertical: SPACING.md, lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
-  withAccessory: { paddingRight: MIN_TOUCH_SIZE },
   accessory: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

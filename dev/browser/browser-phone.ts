@@ -98,6 +98,7 @@ export function createBrowserPhone(): { services: Services; controls: PhoneContr
       },
       pressNotification: localNotifications.pressNotification,
       getSecureStorageKeys: secureStorage.getAllKeys,
+      getSecureStorageItem: secureStorage.getItem,
       getFileNames: fileStorage.listFiles,
     },
   };

@@ -28,6 +28,7 @@ export interface PhoneControls {
   firePushMessage(kind: NotificationKind, refId?: string): boolean;
   pressNotification(message: PushMessage): void;
   getSecureStorageKeys(): Promise<string[]>;
+  getSecureStorageItem(key: string): Promise<string | null>;
   getFileNames(): Promise<string[]>;
 }
 

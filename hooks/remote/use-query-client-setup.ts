@@ -3,6 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { useStoreSelector } from '@/hooks/use-store';
 
+/** Keeps one failing and one succeeding query from toggling the offline status in a loop. */
+const MIN_REFETCH_INTERVAL_MS = 5000;
+
 function createQueryClient(): QueryClient {
   const options = { networkMode: 'always', retry: false, gcTime: 0 } as const;
   return new QueryClient({
@@ -20,7 +23,11 @@ export function useQueryClientSetup(): QueryClient {
     ({ device }) => !device.isOffline && device.appStatus === 'active',
   );
   useEffect(() => {
-    if (canFetch) void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    if (!canFetch) return;
+    void queryClient.invalidateQueries(
+      { predicate: (query) => query.isStaleByTime(MIN_REFETCH_INTERVAL_MS) },
+      { cancelRefetch: false },
+    );
   }, [canFetch, queryClient]);
   return queryClient;
 }

@@ -9,13 +9,15 @@ import type { Visit } from '@/lib/visits/visit';
 import { selectVisits } from '@/store/selectors/visits';
 import { cancelClockAction, startClockAction } from '@/store/thunks/clock-action';
 
+import { useClockActionState } from './use-clock-action-state';
+
 /** A tap this soon after the button changed was meant for the button as it was. */
 const IGNORED_TAP_WINDOW_MS = 2 * SECOND_MS;
 
 export function useClockAction(visit: Visit | undefined, now: number): ClockControl {
   const { clock } = useServices();
   const dispatch = useStoreDispatch();
-  const action = useStoreSelector((state) => state.clock.action);
+  const action = useClockActionState();
   const confirmedEvent = useStoreSelector((state) => state.clock.confirmedEvent);
   const availability = useStoreSelector((state) =>
     visit ? getClockAvailability(visit, selectVisits(state), now) : 'none',

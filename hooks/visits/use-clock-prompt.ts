@@ -24,13 +24,19 @@ import {
   saveClockAction,
 } from '@/store/thunks/clock-action';
 
+import { useClockActionState } from './use-clock-action-state';
+
 const CONFIRMATION_DURATION_MS = 8 * SECOND_MS;
 
 export function useClockPrompt(): ClockPrompt {
   const { systemLinks } = useServices();
   const dispatch = useStoreDispatch();
-  const { action, confirmedEvent, conflictingEvent } = useStoreSelector((state) => state.clock);
-  const departureVisit = useStoreSelector(selectDepartureVisit);
+  const action = useClockActionState();
+  const confirmedEvent = useStoreSelector((state) => state.clock.confirmedEvent);
+  const conflictingEvent = useStoreSelector((state) => state.clock.conflictingEvent);
+  const departureVisit = useStoreSelector((state) =>
+    action.phase === 'asking_departure' ? selectDepartureVisit(state) : undefined,
+  );
   const conflictingVisit = useStoreSelector((state) =>
     selectVisit(state, conflictingEvent?.shiftId),
   );

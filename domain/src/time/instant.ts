@@ -25,12 +25,12 @@ export function isWithinRange(instant: Instant, { from, to }: TimeRange): boolea
   return epochMs >= toEpochMs(from) && epochMs < toEpochMs(to);
 }
 
-/** Whether the half-open interval from `start` to `end` shares any time with `range`. */
+/** Whether a half-open interval overlaps `range`. All four instants are in `toIsoString` form. */
 export function overlapsRange(
-  { start, end }: { start: Instant; end: Instant },
+  { start, end }: { start: string; end: string },
   range: TimeRange,
 ): boolean {
-  return toEpochMs(start) < toEpochMs(range.to) && toEpochMs(end) > toEpochMs(range.from);
+  return start < range.to && end > range.from;
 }
 
 /** Code-unit order, which is chronological for UTC ISO 8601 strings of equal precision. */
