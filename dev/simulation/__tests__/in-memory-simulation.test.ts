@@ -4,6 +4,7 @@ import { startInMemoryBackend } from '@/dev/in-memory-server/__tests__/support/i
 
 import { runSimulation } from './run-simulation';
 
+// The in-memory server scans all of its records, so earlier sequences would slow down later ones.
 it('loses, duplicates and strands nothing on the in-memory server', { timeout: 0 }, () =>
-  runSimulation(startInMemoryBackend, 500),
+  runSimulation(startInMemoryBackend, { defaultRunCount: 500, replacesBackend: true }),
 );

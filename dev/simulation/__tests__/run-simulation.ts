@@ -51,7 +51,16 @@ function parseIntegerSetting(name: string, text: string | undefined) {
 
 const DEFAULT_SEED = 1;
 
-export async function runSimulation(startBackend: StartBackend, defaultRunCount: number) {
+interface SimulationOptions {
+  defaultRunCount: number;
+  /** Starts a new backend for each sequence. It must hold nothing that needs closing. */
+  replacesBackend?: boolean;
+}
+
+export async function runSimulation(
+  startBackend: StartBackend,
+  { defaultRunCount, replacesBackend }: SimulationOptions,
+) {
   const path = process.env.SIMULATION_PATH || undefined;
   const runCount = path
     ? 1
@@ -59,7 +68,10 @@ export async function runSimulation(startBackend: StartBackend, defaultRunCount:
   const seed = parseIntegerSetting('SIMULATION_SEED', process.env.SIMULATION_SEED) ?? DEFAULT_SEED;
   const environment = await startEnvironment(startBackend);
   await fc.assert(
-    fc.asyncProperty(sequenceArbitrary, (steps) => runSequence(environment, steps)),
+    fc.asyncProperty(sequenceArbitrary, async (steps) => {
+      if (replacesBackend) environment.backend = await startBackend(environment.time);
+      await runSequence(environment, steps);
+    }),
     // Without bias, the first sequences of a short run are as long as any other.
     { numRuns: runCount, seed, path, unbiased: true, includeErrorInReport: true },
   );
