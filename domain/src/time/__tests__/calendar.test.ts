@@ -11,7 +11,7 @@ import {
   getLocalDate,
   getLocalTime,
 } from '../calendar';
-import { isWithinRange, overlapsRange } from '../instant';
+import { isWithinRange, overlapsRange, toIsoString } from '../instant';
 import { epochMsArbitrary, NEW_YORK, timezoneArbitrary } from './fixtures';
 
 afterEach(() => void vi.useRealTimers());
@@ -46,9 +46,13 @@ it('treats ranges as half-open', () => {
   const endTime = Date.parse(day.to);
   expect(isWithinRange(day.from, day)).toBe(true);
   expect(isWithinRange(day.to, day)).toBe(false);
-  expect(overlapsRange({ start: 0, end: day.from }, day)).toBe(false);
-  expect(overlapsRange({ start: endTime - 1, end: endTime + 1 }, day)).toBe(true);
-  expect(overlapsRange({ start: endTime, end: endTime + 1 }, day)).toBe(false);
+  expect(overlapsRange({ start: toIsoString(0), end: day.from }, day)).toBe(false);
+  expect(
+    overlapsRange({ start: toIsoString(endTime - 1), end: toIsoString(endTime + 1) }, day),
+  ).toBe(true);
+  expect(overlapsRange({ start: toIsoString(endTime), end: toIsoString(endTime + 1) }, day)).toBe(
+    false,
+  );
 });
 
 describe('daylight saving time', () => {
