@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 import { DEFAULT_PREFERENCES, type Preferences } from '@/lib/preferences/preferences';
 import type { UserData } from '@/lib/sync/user-storage';
@@ -27,8 +27,12 @@ export const userDataSlice = createSlice({
   name: 'userData',
   initialState,
   reducers: {
-    updateUserData(state, action: PayloadAction<Partial<UserDataState>>) {
-      Object.assign(state, action.payload);
+    /** Batched, so that one save or acknowledgement renders once however much it changes. */
+    updateUserData: {
+      prepare: prepareAutoBatched<Partial<UserDataState>>(),
+      reducer(state, action: PayloadAction<Partial<UserDataState>>) {
+        Object.assign(state, action.payload);
+      },
     },
     clearUserData: () => initialState,
   },
