@@ -54,9 +54,7 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [
-            { pattern: '@home-care-clock/**', group: 'external' },
-          ],
+          pathGroups: [{ pattern: '@home-care-clock/**', group: 'external' }],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },

@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 
-import { registerApp } from '@/register-app';
 import { registerRootComponent } from 'expo';
+
+import { registerApp } from '@/register-app';
 
 import { createBrowserPhone } from './browser/browser-phone';
 import { updatePhoneSettings } from './browser/phone-settings-store';

@@ -1,5 +1,6 @@
-import type { DateTimeInputProps } from '@/lib/services';
 import { type ReactElement, useState } from 'react';
+
+import type { DateTimeInputProps } from '@/lib/services';
 
 export function HtmlDateTimeInput({
   mode,

@@ -1,5 +1,6 @@
-import type { AppStatus, LocalNotification } from '@/lib/services';
 import type { NotificationKind, PushMessage } from '@home-care-clock/domain';
+
+import type { AppStatus, LocalNotification } from '@/lib/services';
 
 import type { PhoneSettings } from './phone-settings';
 import type { OpenedLink } from '../fakes/fake-system-links';

@@ -1,6 +1,7 @@
+import type { Coordinates } from '@home-care-clock/domain';
+
 import { createLocationService } from '@/device/location-service';
 import type { LocationPermission, LocationService } from '@/lib/services';
-import type { Coordinates } from '@home-care-clock/domain';
 
 import type { LocationMode } from './phone-settings';
 import { getPhoneSettings } from './phone-settings-store';

@@ -1,7 +1,8 @@
+import { type AxiosAdapter, AxiosError, CanceledError } from 'axios';
+
 import { createHttpAdapter } from '@/device/http-adapter';
 import { createNetworkService } from '@/device/network-service';
 import type { NetworkService } from '@/lib/services';
-import { type AxiosAdapter, AxiosError, CanceledError } from 'axios';
 
 import type { NetworkMode } from './phone-settings';
 import { getPhoneSettings, subscribeToPhoneSettings } from './phone-settings-store';

@@ -1,10 +1,11 @@
-import type { RootState } from '@/store/root-reducer';
-import { selectClockRequest } from '@/store/selectors/clock-action';
-import { selectVisit, selectVisits } from '@/store/selectors/visits';
 import { type Coordinates, hasClientDetails, type NotificationKind } from '@home-care-clock/domain';
 import type { Store } from '@reduxjs/toolkit';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useStore } from 'react-redux';
+
+import type { RootState } from '@/store/root-reducer';
+import { selectClockRequest } from '@/store/selectors/clock-action';
+import { selectVisit, selectVisits } from '@/store/selectors/visits';
 
 let observedStore: Store<RootState> | undefined;
 

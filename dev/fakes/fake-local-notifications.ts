@@ -1,5 +1,6 @@
-import type { LocalNotification, LocalNotificationService } from '@/lib/services';
 import type { PushMessage } from '@home-care-clock/domain';
+
+import type { LocalNotification, LocalNotificationService } from '@/lib/services';
 
 import { createListenerSet } from './listener-set';
 

@@ -1,5 +1,6 @@
-import type { LocationFix, LocationPermission, LocationService } from '@/lib/services';
 import type { Coordinates } from '@home-care-clock/domain';
+
+import type { LocationFix, LocationPermission, LocationService } from '@/lib/services';
 
 import type { FakeAppState } from './fake-app-state';
 import type { FakeClock } from './fake-clock';

@@ -1,5 +1,6 @@
-import type { PushConnectionOptions, PushGateway } from '@/lib/services';
 import type { NotificationKind, PushMessage } from '@home-care-clock/domain';
+
+import type { PushConnectionOptions, PushGateway } from '@/lib/services';
 
 import { createListenerSet } from './listener-set';
 

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { readEnvironment } from '@/server/src/setup/configuration';
 import { z } from 'zod';
+
+import { readEnvironment } from '@/server/src/setup/configuration';
 
 import { SetupError } from '../setup-error';
 

@@ -1,5 +1,6 @@
-import { runCommand } from '@/server/src/setup/startup-errors';
 import { createServer } from 'vite';
+
+import { runCommand } from '@/server/src/setup/startup-errors';
 
 import { buildLocalUrl, DEVELOPMENT_HOST, readDevelopmentSettings } from './development-settings';
 

@@ -1,8 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
-import { runCommand } from '@/server/src/setup/startup-errors';
 import { concurrently } from 'concurrently';
+
+import { runCommand } from '@/server/src/setup/startup-errors';
 
 import {
   assertPortsAreFree,

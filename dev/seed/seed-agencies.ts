@@ -1,5 +1,6 @@
-import { hashPassword } from '@/server/src/auth/password-hash';
 import { type Agency, DEFAULT_SERVICE_TYPES } from '@home-care-clock/domain';
+
+import { hashPassword } from '@/server/src/auth/password-hash';
 
 import { SAMPLE_CLIENTS } from './sample-clients';
 import { deriveSeedId } from './seed-ids';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createAgency } from '@/server/src/setup/create-agency';
 import type { Agency, RouteInput, User } from '@home-care-clock/domain';
+
+import { createAgency } from '@/server/src/setup/create-agency';
 
 import { type ApiCaller, createUserApiCaller } from './api-caller';
 import type { LocalServer } from './local-server';

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
+import { type Instant, toEpochMs } from '@home-care-clock/domain';
+
 import { buildServer, type ServerOptions } from '@/server/src/build-server';
 import { migrateDatabase } from '@/server/src/database/migrate-database';
 import type { Database } from '@/server/src/database/tables';
-import { type Instant, toEpochMs } from '@home-care-clock/domain';
 
 export interface LocalServer {
   url: string;
