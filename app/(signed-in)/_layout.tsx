@@ -50,7 +50,9 @@ export default function SignedInLayout(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Protected guard={hasRole(profile.user.role, 'coordinator')}>
             <Stack.Screen name="shift/new" />
-            <Stack.Screen name="shift/[id]" />
+            <Stack.Screen name="shift/[id]/index" />
+            <Stack.Screen name="shift/[id]/edit" />
+            <Stack.Screen name="shift/[id]/correction" />
           </Stack.Protected>
         </Stack>
         <Sheets />

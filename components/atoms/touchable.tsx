@@ -27,6 +27,11 @@ export function Touchable({ onPress, style, ...pressableProps }: TouchableProps)
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '30%',
-    maxWidth: '100%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,

@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
     minWidth: '26%',
-    maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.md,

@@ -196,3 +196,12 @@ test('a coordinator reviews flagged events and closes an entry left open', async
     .poll(() => agency.getShift(shift))
     .toMatchObject({ timeEntry: { status: 'corrected', minutes: 120 } });
 });
+
+test('a link to a coordinator’s screen takes a caregiver to Today', async ({ agency, openApp }) => {
+  const { id } = await agency.createShift();
+  const { page, restartApp } = await openApp({ user: agency.caregiver });
+  for (const pathname of ['/review', `/shift/${id}`, `/shift/${id}/edit`]) {
+    await restartApp(pathname);
+    await expect(getButton(page, 'Clock In')).toBeVisible();
+  }
+});
