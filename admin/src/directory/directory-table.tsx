@@ -36,7 +36,11 @@ export function DirectoryTable<Item extends DirectoryRecord>({
               </button>
             </th>
             {columns.map((column) => (
-              <td key={column.title} className={column.isMonospace ? 'monospace' : undefined}>
+              <td
+                key={column.title}
+                data-label={column.title}
+                className={column.isMonospace ? 'monospace' : undefined}
+              >
                 {column.renderCell(record)}
               </td>
             ))}

@@ -58,7 +58,7 @@
     }
   }
 
-  @media (width >= 70rem) {
+  @media (width >= 62rem) {
     border-spacing: 0 4px;
     table-layout: fixed;
 
@@ -84,7 +84,7 @@
     }
   }
 
-  @media (width < 70rem) {
+  @media (width < 62rem) {
     display: block;
 
     thead,
@@ -112,6 +112,9 @@
     td:not(:last-child) {
       order: 1;
       width: 100%;
+    }
+    td.monospace::before {
+      content: attr(data-label) ' ';
     }
   }
 }
