@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   // The first test of a run waits for Babel to transform React Native.
   testTimeout: 240_000,
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 // Tests that need no React Native. Those that do are `*.native.test.*` and run under Jest.
@@ -8,6 +10,8 @@ export default defineConfig({
     exclude: ['**/node_modules/**', '**/*.native.test.*'],
     setupFiles: ['dotenv/config'],
     env: { DOTENV_CONFIG_QUIET: 'true' },
+    // More workers could exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -44,7 +44,7 @@ async function readBundledModules(platform: string) {
 
 beforeAll(async () => {
   // The Hermes compiler has no build for Linux on Arm.
-  const options = ['--no-bytecode', '--source-maps', '--max-workers', '2'];
+  const options = ['--no-bytecode', '--no-minify', '--source-maps', '--max-workers', '2'];
   await runExpo(
     'export',
     '-p',
