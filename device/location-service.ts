@@ -27,7 +27,11 @@ export function createLocationService(): LocationService {
     hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
 
     async requestPermission() {
-      const { status, android, ios } = await Location.requestForegroundPermissionsAsync();
+      // On Android a request pauses the activity even when the permission is already granted.
+      const permission = await Location.getForegroundPermissionsAsync();
+      const { status, android, ios } = permission.granted
+        ? permission
+        : await Location.requestForegroundPermissionsAsync();
       if (status !== Location.PermissionStatus.GRANTED) return 'denied';
       const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
       return isApproximate ? 'approximate' : 'precise';

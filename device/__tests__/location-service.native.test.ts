@@ -27,6 +27,12 @@ describe('requestPermission', () => {
     expect(await location.requestPermission()).toBe(testCase.expected);
     expect(locationMock.startedWatchCount).toBe(0);
   });
+
+  it('does not request a permission that is already granted', async () => {
+    await location.requestPermission();
+    expect(await location.requestPermission()).toBe('precise');
+    expect(locationMock.permissionRequestCount).toBe(1);
+  });
 });
 
 describe('watchPosition', () => {

@@ -20,6 +20,7 @@ export const locationMock = createMockState(() => ({
   areServicesEnabled: true,
   isApproximate: false,
   permission: new MockPermission(),
+  permissionRequestCount: 0,
   settingsDialogCount: 0,
   startedWatchCount: 0,
   watches: new Set<Watch>(),
@@ -53,12 +54,18 @@ export async function hasServicesEnabledAsync() {
   return locationMock.areServicesEnabled;
 }
 
-export async function requestForegroundPermissionsAsync() {
+export async function getForegroundPermissionsAsync() {
   const { permission, isApproximate } = locationMock;
   const details = isAndroid
     ? { android: { accuracy: isApproximate ? 'coarse' : 'fine' } }
     : { ios: { scope: 'whenInUse', accuracy: isApproximate ? 'reduced' : 'full' } };
-  return { ...permission.requestPermission(), ...details };
+  return { ...permission.getResponse(), ...details };
+}
+
+export async function requestForegroundPermissionsAsync() {
+  locationMock.permissionRequestCount += 1;
+  locationMock.permission.requestPermission();
+  return getForegroundPermissionsAsync();
 }
 
 export async function watchPositionAsync(
