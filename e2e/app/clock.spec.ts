@@ -1,4 +1,4 @@
-import { DAY_MS, formatTime, MINUTE_MS } from '@home-care-clock/domain';
+import { DAY_MS, formatTime, HOUR_MS, MINUTE_MS } from '@home-care-clock/domain';
 
 import { expect, test } from '@/e2e/support/fixtures';
 
@@ -90,7 +90,7 @@ test('Today enables the button on time, runs the timer and rolls over', async ({
   advanceTime,
 }) => {
   const start = server.getCurrentTime() + 40 * MINUTE_MS;
-  await agency.createShift({ start });
+  const shift = await agency.createShift({ start });
   await agency.createShift({
     start: start + DAY_MS,
     client: await agency.createClient({ name: 'June Park' }),
@@ -107,7 +107,9 @@ test('Today enables the button on time, runs the timer and rolls over', async ({
   await advanceTime(61 * MINUTE_MS);
   await expect(page.getByRole('timer')).toHaveText('1:01');
   await clockOut(page);
-  await advanceTime(DAY_MS / 2);
+  await expect.poll(() => agency.getShift(shift)).toMatchObject({ status: 'completed' });
+  // Past midnight, but short of the 12 hours after which the password is required.
+  await advanceTime(11 * HOUR_MS);
   await expect(getButton(page, /June Park/)).toBeVisible();
   await expect(getButton(page, /Walter Osei/)).toBeHidden();
 });
