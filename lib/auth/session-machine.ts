@@ -30,6 +30,10 @@ const LAUNCH_STATUSES: SessionStatus[] = ['starting', 'storage_error'];
 const LOCKED_STATUSES: SessionStatus[] = ['biometrics_required', 'password_required'];
 const SIGNED_IN_STATUSES: SessionStatus[] = [...LOCKED_STATUSES, 'unlocked'];
 
+export function isLaunching({ status }: SessionState): boolean {
+  return LAUNCH_STATUSES.includes(status);
+}
+
 export function isSignedIn({ status }: SessionState): boolean {
   return SIGNED_IN_STATUSES.includes(status);
 }

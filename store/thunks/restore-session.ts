@@ -1,4 +1,5 @@
 import { waitForTimeout } from '@/lib/async/wait-for-timeout';
+import { isLaunching } from '@/lib/auth/session-machine';
 import { wipeCache } from '@/lib/cache/cache';
 import { logError } from '@/lib/log-error';
 import { initializeInstallation } from '@/lib/storage/installation';
@@ -34,7 +35,7 @@ function loadStoredSession(): AppThunk {
 export function restoreSession(): AppThunk {
   return (dispatch, getState, { sessionMutex, triggerRecovery }) =>
     sessionMutex.runExclusive(async () => {
-      if (!['starting', 'storage_error'].includes(getState().session.status)) return;
+      if (!isLaunching(getState().session)) return;
       try {
         await dispatch(loadStoredSession()).catch(async () => {
           await waitForTimeout(STORAGE_RETRY_DELAY_MS);
