@@ -1,6 +1,6 @@
 import {
   API_ROUTES,
-  buildRoutePath,
+  buildRouteRequest,
   hasErrorCode,
   parseRouteResponse,
   type RouteDefinition,
@@ -16,23 +16,14 @@ export type ApiCaller = <Name extends RouteName>(
   input?: RouteInput<Name> & { formData?: FormData },
 ) => Promise<RouteResponse<Name>>;
 
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: object;
-  body?: unknown;
-  formData?: FormData;
-}
-
 /** Anonymous without `accessToken`. */
 export function createApiCaller(apiBaseUrl: string, accessToken?: string): ApiCaller {
   return async (routeName, input) => {
-    const { params, query, body, formData } = (input ?? {}) as RequestParts;
     const route: RouteDefinition = API_ROUTES[routeName];
     const response = await axios({
-      method: route.method,
-      url: apiBaseUrl + buildRoutePath(routeName, params),
-      params: query,
-      data: formData ?? body,
+      ...buildRouteRequest(routeName, input),
+      ...(input?.formData && { data: input.formData }),
+      baseURL: apiBaseUrl,
       headers: { authorization: accessToken && `Bearer ${accessToken}` },
       responseType: route.responseContentType ? 'arraybuffer' : 'json',
       validateStatus: null,

@@ -1,6 +1,6 @@
 import {
   API_ROUTES,
-  buildRoutePath,
+  buildRouteRequest,
   hasErrorCode,
   NetworkError,
   parseRouteResponse,
@@ -41,12 +41,6 @@ export interface Transport {
   getServerTimeOffset(): number;
 }
 
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: unknown;
-  body?: unknown;
-}
-
 export function createTransport(
   { apiBaseUrl, httpAdapter, clock }: Services,
   onStatus: (status: ConnectionStatus) => void,
@@ -62,7 +56,7 @@ export function createTransport(
 
   async function fetchResponse(
     routeName: RouteName,
-    { params, query, body }: RequestParts,
+    input: object,
     { accessToken, formData, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
   ): Promise<AxiosResponse> {
     const route = API_ROUTES[routeName];
@@ -71,10 +65,8 @@ export function createTransport(
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       return await httpClient.request({
-        method: route.method,
-        url: buildRoutePath(routeName, params),
-        params: query,
-        data: formData ?? body,
+        ...buildRouteRequest(routeName, input),
+        ...(formData && { data: formData }),
         headers: { Authorization: accessToken && `Bearer ${accessToken}` },
         responseType: 'responseContentType' in route ? 'arraybuffer' : undefined,
         timeout: timeoutMs,
@@ -110,7 +102,7 @@ export function createTransport(
       const startTime = clock.getCurrentTime();
       let isOffline = false;
       try {
-        const response = await fetchResponse(routeName, input as RequestParts, options);
+        const response = await fetchResponse(routeName, input, options);
         measureServerTimeOffset(response, startTime);
         return parseRouteResponse(routeName, response);
       } catch (error) {

@@ -1,7 +1,6 @@
 import {
-  API_ROUTES,
   ApiError,
-  buildRoutePath,
+  buildRouteRequest,
   hasErrorCode,
   NetworkError,
   parseRouteResponse,
@@ -23,25 +22,15 @@ export interface RequestOptions extends Pick<
   accessToken?: string;
 }
 
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: unknown;
-  body?: unknown;
-}
-
 /** Sends one request, outside the stored session. Throws `ApiError` or `NetworkError`. */
 export async function sendRequest<Name extends RouteName>(
   routeName: Name,
   input: RouteInput<Name>,
   { accessToken, ...config }: RequestOptions = {},
 ): Promise<RouteResponse<Name>> {
-  const { params, query, body } = input as RequestParts;
   const { status, headers, data } = await axios
     .request<unknown>({
-      method: API_ROUTES[routeName].method,
-      url: buildRoutePath(routeName, params),
-      params: query,
-      data: body,
+      ...buildRouteRequest(routeName, input),
       headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
       timeout: REQUEST_TIMEOUT_MS,
       validateStatus: null,

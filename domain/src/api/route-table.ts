@@ -51,3 +51,26 @@ export function buildRoutePath(routeName: RouteName, params: Record<string, stri
     return encodeURIComponent(value);
   });
 }
+
+export interface HttpRequest {
+  method: ApiRoutes[RouteName]['method'];
+  url: string;
+  /** Query parameters. */
+  params: unknown;
+  data: unknown;
+}
+
+/** The request for `routeName` under axios's field names. `input` is its `RouteInput`. */
+export function buildRouteRequest(routeName: RouteName, input: object = {}): HttpRequest {
+  const { params, query, body } = input as {
+    params?: Record<string, string>;
+    query?: unknown;
+    body?: unknown;
+  };
+  return {
+    method: API_ROUTES[routeName].method,
+    url: buildRoutePath(routeName, params),
+    params: query,
+    data: body,
+  };
+}

@@ -1,6 +1,6 @@
 import {
   API_ROUTES,
-  buildRoutePath,
+  buildRouteRequest,
   hasErrorCode,
   parseRouteResponse,
   type RouteInput,
@@ -19,15 +19,13 @@ interface RawInput {
 /** A client without the app's outbox, retries and timers. */
 export function createApiClient(backend: TestBackend, accessToken?: string) {
   /** Returns the raw response, whatever its status. */
-  function sendRequest(routeName: RouteName, { params, query, body }: RawInput = {}) {
+  function sendRequest(routeName: RouteName, input?: RawInput) {
     const route = API_ROUTES[routeName];
-    return axios(buildRoutePath(routeName, params), {
+    return axios({
+      ...buildRouteRequest(routeName, input),
       adapter: backend.httpAdapter,
       baseURL: backend.apiBaseUrl,
       validateStatus: null,
-      method: route.method,
-      data: body,
-      params: query,
       headers: { Authorization: accessToken && `Bearer ${accessToken}` },
       ...('responseContentType' in route && { responseType: 'arraybuffer' }),
     });
